@@ -1,0 +1,28 @@
+import { runCommand } from '../src/commands/run-command.js';
+import { migrateDatabase } from '../src/database/migrate-database.js';
+import { createLogger } from '../src/logger.js';
+import { runService } from '../src/run-service.js';
+import { createDatabaseIfMissing } from './database-admin.js';
+import { readDevConfig } from './dev-config.js';
+import { loggingMailer } from './logging-mailer.js';
+import { previewCors } from './preview-cors.js';
+
+await runCommand(async () => {
+  const config = readDevConfig();
+  const logger = createLogger('warn');
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+
+  console.log(`API: http://${config.HOST}:${config.PORT}`);
+  await runService({
+    databaseUrl: config.DATABASE_URL,
+    host: config.HOST,
+    port: config.PORT,
+    publicUrl: config.PUBLIC_URL,
+    logger,
+    middleware: [previewCors],
+    adapters: {
+      mailer: loggingMailer,
+    },
+  });
+});

@@ -1,0 +1,50 @@
+CREATE TABLE categories (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  name text NOT NULL,
+  -- normalizeSearchText(name).
+  normalized_name text NOT NULL UNIQUE,
+  created_by uuid REFERENCES users,
+  is_global boolean NOT NULL DEFAULT false
+);
+
+INSERT INTO categories (name, normalized_name, is_global)
+SELECT name, lower(name), true
+FROM unnest(ARRAY['Vinyasa', 'Hatha', 'Meditation', 'Yin', 'Breathwork', 'Nidra', 'Ashtanga']) AS name;
+
+-- The free space lets seat updates stay on their page. No index may cover enrolled_count.
+CREATE TABLE classes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  teacher_id uuid NOT NULL REFERENCES users,
+  title text NOT NULL,
+  -- normalizeSearchText(title).
+  normalized_title text NOT NULL,
+  description text NOT NULL,
+  category_id uuid NOT NULL REFERENCES categories,
+  cover_photo_id uuid REFERENCES photos ON DELETE SET NULL,
+  format text NOT NULL CHECK (format IN ('in_person', 'online', 'retreat')),
+  starts_at timestamptz NOT NULL,
+  time_zone text NOT NULL,
+  duration_min integer NOT NULL CHECK (duration_min BETWEEN 15 AND 20160),
+  capacity integer NOT NULL CHECK (capacity BETWEEN 1 AND 500),
+  enrolled_count integer NOT NULL DEFAULT 0,
+  price_minor bigint NOT NULL CHECK (price_minor >= 0),
+  currency text NOT NULL,
+  payment_methods text[] NOT NULL CHECK (payment_methods <@ ARRAY['card', 'paypal', 'cash']),
+  address text,
+  lat double precision CHECK (lat BETWEEN -90 AND 90),
+  lng double precision CHECK (lng BETWEEN -180 AND 180),
+  -- The GeoNames id that the address matched, and that town's name.
+  place_id text,
+  city text,
+  meeting_url text,
+  status text NOT NULL CHECK (status IN ('draft', 'published', 'cancelled', 'completed')),
+  cancel_reason text,
+  -- The SEQUENCE of the class's calendar event.
+  revision integer NOT NULL DEFAULT 0,
+  updated_at timestamptz NOT NULL,
+  CONSTRAINT classes_enrolled_count_check CHECK (enrolled_count BETWEEN 0 AND capacity),
+  CHECK ((lat IS NULL) = (lng IS NULL)),
+  CHECK (format <> 'online' OR lat IS NULL)
+) WITH (fillfactor = 90);
+CREATE INDEX classes_teacher_index ON classes (teacher_id, status, starts_at, id);
+CREATE INDEX classes_cover_photo_index ON classes (cover_photo_id) WHERE cover_photo_id IS NOT NULL;

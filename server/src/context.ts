@@ -1,0 +1,16 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Mailer } from './mail/mailer.js';
+
+/** External services. Each entry point passes real adapters or stand-ins. */
+export interface ServiceAdapters {
+  mailer: Mailer;
+}
+
+/** The dependencies of every route handler and job handler. */
+export interface AppContext extends ServiceAdapters {
+  pool: Pool;
+  logger: Logger;
+  /** The server's origin as a browser reaches it, with no trailing slash. */
+  publicUrl: string;
+}

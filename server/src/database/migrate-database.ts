@@ -1,0 +1,28 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import type { Logger } from 'pino';
+import { migrateJobSchema } from '../jobs/job-runner.js';
+import { assertDatabaseReachable, createPool } from './pool.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Safe to run from several processes at once: each waits for the advisory lock. */
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  const pool = createPool(databaseUrl, logger);
+  try {
+    await assertDatabaseReachable(pool);
+    await migrateJobSchema(pool, logger);
+    await runner({
+      databaseUrl,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      advisoryLockMode: 'wait',
+      log: (message) => {
+        logger.info(message);
+      },
+    });
+  } finally {
+    await pool.end();
+  }
+}

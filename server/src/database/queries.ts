@@ -1,0 +1,63 @@
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
+
+/** A client between BEGIN and COMMIT. A function that takes row locks requires one. */
+export type Transaction = PoolClient;
+export type Database = Pool | Transaction;
+
+export async function queryRows<Row extends QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const result = await database.query<Row>(sql, values);
+  return result.rows;
+}
+
+export async function queryOptionalRow<Row extends QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row | null> {
+  const rows = await queryRows<Row>(database, sql, values);
+  return rows[0] ?? null;
+}
+
+/** For a statement that always returns a row; its absence is a programming error. */
+export async function queryRow<Row extends QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row> {
+  const row = await queryOptionalRow<Row>(database, sql, values);
+  if (row === null) throw new Error(`Expected one row, received none: ${sql}`);
+  return row;
+}
+
+/** Returns the number of affected rows. */
+export async function executeStatement(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<number> {
+  const result = await database.query(sql, values);
+  return result.rowCount ?? 0;
+}
+
+/** `operation` must query through `transaction` only: a second pool client can deadlock the pool. */
+export async function runInTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await operation(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,5 @@
+import { authJobHandlers } from './auth/auth-job-handlers.js';
+import type { JobHandler } from './jobs/job.js';
+import { photoJobHandlers } from './photos/photo-job-handlers.js';
+
+export const jobHandlers: JobHandler[] = [...authJobHandlers, ...photoJobHandlers];

@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { Logger } from 'pino';
+import { createApp, type AppOptions } from './app.js';
+import { ConfigError } from './config.js';
+import type { AppContext, ServiceAdapters } from './context.js';
+import { assertDatabaseReachable, createPool } from './database/pool.js';
+
+export interface ServerOptions extends AppOptions {
+  databaseUrl: string;
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  /** Defaults to the address that the server listens on. */
+  publicUrl?: string;
+  logger: Logger;
+  adapters: ServiceAdapters;
+}
+
+export interface RunningServer {
+  context: AppContext;
+  url: string;
+  /** Resolves when requests in progress have finished and every connection is closed. */
+  stop: () => Promise<void>;
+}
+
+/** Returns the bound port. */
+async function listenOnPort(httpServer: Server, host: string, port: number): Promise<number> {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new ConfigError(`Cannot listen on HOST ${host} and PORT ${port} (${String(error)})`);
+  }
+  const address = httpServer.address();
+  return typeof address === 'object' && address ? address.port : port;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { databaseUrl, host, logger, adapters } = options;
+  const pool = createPool(databaseUrl, logger);
+  await assertDatabaseReachable(pool);
+
+  const httpServer = createServer();
+  const url = `http://${host}:${await listenOnPort(httpServer, host, options.port)}`;
+  const context: AppContext = { ...adapters, pool, logger, publicUrl: options.publicUrl ?? url };
+  httpServer.on('request', createApp(context, options));
+
+  return {
+    context,
+    url,
+    async stop() {
+      await once(httpServer.close(), 'close');
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { runOnce } from 'graphile-worker';
+import { jobHandlers } from '../../src/job-handlers.js';
+import { createRunnerOptions } from '../../src/jobs/job-runner.js';
+import { createLogger } from '../../src/logger.js';
+import type { Email } from '../../src/mail/mailer.js';
+import { startServer, type ServerOptions } from '../../src/server.js';
+import { clearDatabase } from './test-database.js';
+
+/** The time at which every test starts: Tuesday 8 June 2027, 09:41 in Lisbon. */
+export const TEST_START_TIME = new Date('2027-06-08T08:41:00Z');
+
+/** Starts the real server on a free loopback port. Jobs run only through `runDueJobs`. */
+export async function startTestServer(databaseUrl: string, options: Partial<ServerOptions> = {}) {
+  const sentEmails: Email[] = [];
+  const server = await startServer({
+    databaseUrl,
+    host: '127.0.0.1',
+    port: 0,
+    trustedProxyCount: 1,
+    logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
+    adapters: {
+      mailer: {
+        async sendEmail(email) {
+          sentEmails.push(email);
+        },
+      },
+    },
+    ...options,
+  });
+
+  return {
+    ...server,
+    databaseUrl,
+    pool: server.context.pool,
+    sentEmails,
+    runDueJobs: () => runOnce(createRunnerOptions(server.context, jobHandlers)),
+    async resetState() {
+      sentEmails.length = 0;
+      await clearDatabase(server.context.pool);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
