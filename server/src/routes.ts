@@ -1,7 +1,14 @@
 import { authRoutes } from './auth/auth-routes.js';
+import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
 import { photoRoutes } from './photos/photo-routes.js';
 import { userRoutes } from './users/user-routes.js';
 
-export const routes: Route[] = [...healthRoutes, ...authRoutes, ...userRoutes, ...photoRoutes];
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...photoRoutes,
+  ...geocodingRoutes,
+];

@@ -11,6 +11,8 @@ import { createLogger } from '../../src/logger.js';
 
 /** Tables whose rows come from the migrations. */
 const REFERENCE_TABLE_PATTERN = '^(migrations|categories|gazetteer_.*)$';
+/** Without smaller towns, a database is quick to create and to clone. */
+const MIN_TOWN_POPULATION = 60_000;
 
 function createUniqueDatabaseUrl() {
   const databaseName = `tadasa_test_${randomBytes(6).toString('hex')}`;
@@ -21,7 +23,7 @@ function createUniqueDatabaseUrl() {
 export async function createTemplateDatabase() {
   const databaseUrl = createUniqueDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
-  await migrateDatabase(databaseUrl, createLogger('error'));
+  await migrateDatabase(databaseUrl, createLogger('error'), MIN_TOWN_POPULATION);
   return databaseUrl;
 }
 
