@@ -6,6 +6,7 @@ import { createDatabaseIfMissing } from './database-admin.js';
 import { readDevConfig } from './dev-config.js';
 import { loggingMailer } from './logging-mailer.js';
 import { previewCors } from './preview-cors.js';
+import { createRecordingPushGateway } from './recording-push-gateway.js';
 
 await runCommand(async () => {
   const config = readDevConfig();
@@ -23,6 +24,7 @@ await runCommand(async () => {
     middleware: [previewCors],
     adapters: {
       mailer: loggingMailer,
+      pushGateway: createRecordingPushGateway(),
     },
   });
 });

@@ -1,10 +1,12 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Mailer } from './mail/mailer.js';
+import type { PushGateway } from './notifications/push-gateway.js';
 
 /** External services. Each entry point passes real adapters or stand-ins. */
 export interface ServiceAdapters {
   mailer: Mailer;
+  pushGateway: PushGateway;
 }
 
 /** The dependencies of every route handler and job handler. */

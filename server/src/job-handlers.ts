@@ -1,5 +1,10 @@
 import { authJobHandlers } from './auth/auth-job-handlers.js';
 import type { JobHandler } from './jobs/job.js';
+import { notificationJobHandlers } from './notifications/notification-job-handlers.js';
 import { photoJobHandlers } from './photos/photo-job-handlers.js';
 
-export const jobHandlers: JobHandler[] = [...authJobHandlers, ...photoJobHandlers];
+export const jobHandlers: JobHandler[] = [
+  ...authJobHandlers,
+  ...photoJobHandlers,
+  ...notificationJobHandlers,
+];

@@ -2,6 +2,7 @@ import { authRoutes } from './auth/auth-routes.js';
 import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
+import { notificationRoutes } from './notifications/notification-routes.js';
 import { photoRoutes } from './photos/photo-routes.js';
 import { userRoutes } from './users/user-routes.js';
 
@@ -10,5 +11,6 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...photoRoutes,
+  ...notificationRoutes,
   ...geocodingRoutes,
 ];

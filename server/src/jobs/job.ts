@@ -45,3 +45,18 @@ export async function enqueueJob<Payload>(
     [job.name, JSON.stringify(payload), runAt, key === undefined ? null : `${job.name}:${key}`],
   );
 }
+
+/** Enqueues one immediate job for each payload in a single statement. */
+export async function enqueueJobs<Payload>(
+  database: Database,
+  job: Job<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await executeStatement(
+    database,
+    `SELECT count(graphile_worker.add_job($1, payload, run_at => $3))
+     FROM json_array_elements($2) AS payload`,
+    [job.name, JSON.stringify(payloads), new Date()],
+  );
+}

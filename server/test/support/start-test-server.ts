@@ -1,4 +1,5 @@
 import { runOnce } from 'graphile-worker';
+import { createRecordingPushGateway } from '../../dev/recording-push-gateway.js';
 import { jobHandlers } from '../../src/job-handlers.js';
 import { createRunnerOptions } from '../../src/jobs/job-runner.js';
 import { createLogger } from '../../src/logger.js';
@@ -12,6 +13,8 @@ export const TEST_START_TIME = new Date('2027-06-08T08:41:00Z');
 /** Starts the real server on a free loopback port. Jobs run only through `runDueJobs`. */
 export async function startTestServer(databaseUrl: string, options: Partial<ServerOptions> = {}) {
   const sentEmails: Email[] = [];
+  const pushGateway = createRecordingPushGateway();
+  const { sentPushes, registeredTokens } = pushGateway;
   const server = await startServer({
     databaseUrl,
     host: '127.0.0.1',
@@ -19,6 +22,7 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
     trustedProxyCount: 1,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     adapters: {
+      pushGateway,
       mailer: {
         async sendEmail(email) {
           sentEmails.push(email);
@@ -33,9 +37,13 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
     databaseUrl,
     pool: server.context.pool,
     sentEmails,
+    sentPushes,
+    registeredTokens,
     runDueJobs: () => runOnce(createRunnerOptions(server.context, jobHandlers)),
     async resetState() {
       sentEmails.length = 0;
+      sentPushes.length = 0;
+      registeredTokens.length = 0;
       await clearDatabase(server.context.pool);
     },
   };

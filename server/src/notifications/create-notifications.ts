@@ -1,0 +1,64 @@
+import { executeStatement, type Database } from '../database/queries.js';
+import { deliverNotificationJob } from './notification-jobs.js';
+import type { NotificationDetails } from './notification-schemas.js';
+
+type Details<Key extends keyof NotificationDetails> = Required<Pick<NotificationDetails, Key>>;
+
+type BookingEvent =
+  | { type: 'booking_new' | 'payment_received' | 'payment_failed' | 'refund_required' }
+  | { type: 'booking_cancelled'; details: Details<'cancellationCause'> }
+  | { type: 'class_cancelled' }
+  | { type: 'class_changed'; details: Details<'changes'> }
+  | { type: 'reminder'; details: Details<'hoursBeforeStart'> };
+
+export type NewNotification =
+  | (BookingEvent & { userId: string; classId: string; bookingId: string })
+  | { type: 'message'; userId: string; conversationId: string; messageId: string };
+
+function getRefId(notification: NewNotification): string {
+  switch (notification.type) {
+    case 'message':
+      return notification.conversationId;
+    case 'class_changed':
+    case 'class_cancelled':
+    case 'reminder':
+      return notification.classId;
+    default:
+      return notification.bookingId;
+  }
+}
+
+/**
+ * Stores the notifications and a delivery job for each in one statement, which commits or rolls
+ * back with `database`. A `message` notification replaces the previous one of its conversation.
+ */
+export async function createNotifications(
+  database: Database,
+  notifications: NewNotification[],
+  now = new Date(),
+): Promise<void> {
+  if (notifications.length === 0) return;
+  const rows = notifications.map((notification) => ({
+    ...notification,
+    refId: getRefId(notification),
+  }));
+  await executeStatement(
+    database,
+    `WITH inserted AS (
+       INSERT INTO notifications (
+         user_id, type, ref_id, class_id, booking_id, message_id, details, created_at
+       )
+       SELECT "userId", type, "refId", "classId", "bookingId", "messageId", COALESCE(details, '{}'), $2
+       FROM jsonb_to_recordset($1) AS input (
+         "userId" uuid, type text, "refId" uuid, "classId" uuid, "bookingId" uuid, "messageId" uuid,
+         details jsonb
+       )
+       ON CONFLICT (user_id, ref_id) WHERE type = 'message'
+       DO UPDATE SET message_id = excluded.message_id, read = false, created_at = excluded.created_at
+       RETURNING id
+     )
+     SELECT count(graphile_worker.add_job($3, json_build_object('notificationId', id), run_at => $2))
+     FROM inserted`,
+    [JSON.stringify(rows), now, deliverNotificationJob.name],
+  );
+}

@@ -1,0 +1,72 @@
+import type { Session } from '../auth/session-service.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  type Database,
+} from '../database/queries.js';
+import type { DeviceToken, NotificationSettings } from './notification-schemas.js';
+
+const DEFAULT_SETTINGS: NotificationSettings = {
+  bookings: true,
+  payments: true,
+  messages: true,
+  reminders: true,
+};
+
+export async function getNotificationSettings(
+  database: Database,
+  userId: string,
+): Promise<NotificationSettings> {
+  const settings = await queryOptionalRow<NotificationSettings>(
+    database,
+    'SELECT bookings, payments, messages, reminders FROM notification_settings WHERE user_id = $1',
+    [userId],
+  );
+  return settings ?? DEFAULT_SETTINGS;
+}
+
+export function updateNotificationSettings(
+  database: Database,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): Promise<NotificationSettings> {
+  return queryRow(
+    database,
+    `INSERT INTO notification_settings AS settings (user_id, bookings, payments, messages, reminders)
+     VALUES ($1, COALESCE($2, true), COALESCE($3, true), COALESCE($4, true), COALESCE($5, true))
+     ON CONFLICT (user_id) DO UPDATE
+     SET bookings = COALESCE($2, settings.bookings),
+         payments = COALESCE($3, settings.payments),
+         messages = COALESCE($4, settings.messages),
+         reminders = COALESCE($5, settings.reminders)
+     RETURNING bookings, payments, messages, reminders`,
+    [userId, changes.bookings, changes.payments, changes.messages, changes.reminders],
+  );
+}
+
+/** Replaces the session's previous token, and takes `token` over from any other session. */
+export async function saveDeviceToken(
+  database: Database,
+  { userId, sessionId }: Session,
+  { token, platform }: DeviceToken,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `WITH replaced AS (DELETE FROM device_tokens WHERE session_id = $4 AND token <> $1)
+     INSERT INTO device_tokens (token, platform, user_id, session_id)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (token) DO UPDATE SET platform = $2, user_id = $3, session_id = $4`,
+    [token, platform, userId, sessionId],
+  );
+}
+
+/** Returns null for a deleted account. */
+export async function findEmailAddress(database: Database, userId: string): Promise<string | null> {
+  const { email } = await queryRow<{ email: string | null }>(
+    database,
+    'SELECT email FROM users WHERE id = $1',
+    [userId],
+  );
+  return email;
+}
