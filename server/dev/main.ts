@@ -23,6 +23,7 @@ await runCommand(async () => {
     logger,
     middleware: [previewCors],
     adapters: {
+      paymentProviders: {},
       mailer: loggingMailer,
       pushGateway: createRecordingPushGateway(),
     },

@@ -4,12 +4,15 @@ CREATE TABLE categories (
   -- normalizeSearchText(name).
   normalized_name text NOT NULL UNIQUE,
   created_by uuid REFERENCES users,
-  is_global boolean NOT NULL DEFAULT false
+  is_global boolean NOT NULL DEFAULT false,
+  -- Set for global categories only.
+  sort_index integer
 );
 
-INSERT INTO categories (name, normalized_name, is_global)
-SELECT name, lower(name), true
-FROM unnest(ARRAY['Vinyasa', 'Hatha', 'Meditation', 'Yin', 'Breathwork', 'Nidra', 'Ashtanga']) AS name;
+INSERT INTO categories (name, normalized_name, is_global, sort_index)
+SELECT name, lower(name), true, sort_index
+FROM unnest(ARRAY['Vinyasa', 'Hatha', 'Meditation', 'Yin', 'Breathwork', 'Nidra', 'Ashtanga'])
+  WITH ORDINALITY AS names (name, sort_index);
 
 -- The free space lets seat updates stay on their page. No index may cover enrolled_count.
 CREATE TABLE classes (
@@ -39,7 +42,7 @@ CREATE TABLE classes (
   meeting_url text,
   status text NOT NULL CHECK (status IN ('draft', 'published', 'cancelled', 'completed')),
   cancel_reason text,
-  -- The SEQUENCE of the class's calendar event.
+  -- Counts the changes since publishing. It is the SEQUENCE of the class's calendar event.
   revision integer NOT NULL DEFAULT 0,
   updated_at timestamptz NOT NULL,
   CONSTRAINT classes_enrolled_count_check CHECK (enrolled_count BETWEEN 0 AND capacity),
@@ -48,3 +51,11 @@ CREATE TABLE classes (
 ) WITH (fillfactor = 90);
 CREATE INDEX classes_teacher_index ON classes (teacher_id, status, starts_at, id);
 CREATE INDEX classes_cover_photo_index ON classes (cover_photo_id) WHERE cover_photo_id IS NOT NULL;
+
+-- A job can run twice; its row here makes the second run send nothing.
+CREATE TABLE sent_reminders (
+  class_id uuid NOT NULL REFERENCES classes ON DELETE CASCADE,
+  starts_at timestamptz NOT NULL,
+  lead_hours integer NOT NULL,
+  PRIMARY KEY (class_id, starts_at, lead_hours)
+);

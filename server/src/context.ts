@@ -2,11 +2,13 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Mailer } from './mail/mailer.js';
 import type { PushGateway } from './notifications/push-gateway.js';
+import type { PaymentProviders } from './payments/payment-provider.js';
 
 /** External services. Each entry point passes real adapters or stand-ins. */
 export interface ServiceAdapters {
   mailer: Mailer;
   pushGateway: PushGateway;
+  paymentProviders: PaymentProviders;
 }
 
 /** The dependencies of every route handler and job handler. */

@@ -1,4 +1,5 @@
 import { authJobHandlers } from './auth/auth-job-handlers.js';
+import { classJobHandlers } from './classes/class-job-handlers.js';
 import type { JobHandler } from './jobs/job.js';
 import { notificationJobHandlers } from './notifications/notification-job-handlers.js';
 import { photoJobHandlers } from './photos/photo-job-handlers.js';
@@ -7,4 +8,5 @@ export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
   ...photoJobHandlers,
   ...notificationJobHandlers,
+  ...classJobHandlers,
 ];

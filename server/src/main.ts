@@ -16,6 +16,7 @@ await runCommand(async () => {
     trustedProxyCount: config.TRUST_PROXY,
     logger,
     adapters: {
+      paymentProviders: {},
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       pushGateway: createLoggingPushGateway(logger),
     },

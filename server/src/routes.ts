@@ -1,4 +1,6 @@
 import { authRoutes } from './auth/auth-routes.js';
+import { categoryRoutes } from './classes/category-routes.js';
+import { classRoutes } from './classes/class-routes.js';
 import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
@@ -13,4 +15,6 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...notificationRoutes,
   ...geocodingRoutes,
+  ...categoryRoutes,
+  ...classRoutes,
 ];

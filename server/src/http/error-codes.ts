@@ -17,6 +17,29 @@ export const STATUS_BY_ERROR_CODE = {
   // Photos
   photo_invalid: 400,
   photo_too_large: 413,
+
+  // Classes
+  teacher_required: 403,
+  class_not_draft: 409,
+  class_cancelled: 409,
+  class_ended: 409,
+
+  // Bookings
+  own_class: 403,
+  class_started: 409,
+  class_full: 409,
+  already_booked: 409,
+  price_changed: 409,
+  payment_method_unavailable: 409,
+  cancellation_deadline_passed: 409,
+  attendance_not_open: 409,
+  booking_state_conflict: 409,
+
+  // Payments
+  booking_expired: 409,
+  payment_failed: 402,
+  provider_unavailable: 503,
+  webhook_signature_invalid: 400,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
@@ -35,6 +58,25 @@ export const FIELD_ERROR_CODES = [
   'invalid_link',
   'wrong_platform',
   'has_upcoming_classes',
+
+  // Classes
+  'in_past',
+  'location_required',
+  'https_required',
+  'price_locked',
+  'below_enrolled_count',
+  'within_cancellation_cutoff',
+
+  // Payment methods
+  'payment_method_required',
+  'card_not_set_up',
+  'paypal_not_set_up',
+  'cash_not_set_up',
+  'card_currency_unsupported',
+  'paypal_currency_unsupported',
+  'card_amount_unsupported',
+  'paypal_amount_unsupported',
+  'country_unsupported',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

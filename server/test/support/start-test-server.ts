@@ -22,6 +22,7 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
     trustedProxyCount: 1,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     adapters: {
+      paymentProviders: {},
       pushGateway,
       mailer: {
         async sendEmail(email) {
