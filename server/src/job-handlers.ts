@@ -1,5 +1,6 @@
 import { authJobHandlers } from './auth/auth-job-handlers.js';
 import { classJobHandlers } from './classes/class-job-handlers.js';
+import { discoveryJobHandlers } from './discovery/discovery-job-handlers.js';
 import type { JobHandler } from './jobs/job.js';
 import { notificationJobHandlers } from './notifications/notification-job-handlers.js';
 import { photoJobHandlers } from './photos/photo-job-handlers.js';
@@ -7,6 +8,7 @@ import { photoJobHandlers } from './photos/photo-job-handlers.js';
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
   ...photoJobHandlers,
+  ...discoveryJobHandlers,
   ...notificationJobHandlers,
   ...classJobHandlers,
 ];

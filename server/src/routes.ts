@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/auth-routes.js';
 import { categoryRoutes } from './classes/category-routes.js';
 import { classRoutes } from './classes/class-routes.js';
+import { discoveryRoutes } from './discovery/discovery-routes.js';
 import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...notificationRoutes,
   ...geocodingRoutes,
+  ...discoveryRoutes,
   ...categoryRoutes,
   ...classRoutes,
 ];

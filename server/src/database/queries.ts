@@ -4,7 +4,29 @@ import type { Pool, PoolClient, QueryResultRow } from 'pg';
 export type Transaction = PoolClient;
 export type Database = Pool | Transaction;
 
+const statementNamesBySql = new Map<string, string>();
+
+/**
+ * Each connection prepares a named statement once, and keeps it until the connection closes.
+ * So `sql` must come from a bounded set of texts: values belong in parameters.
+ */
+function getStatementName(sql: string): string {
+  const name = statementNamesBySql.get(sql) ?? `statement_${statementNamesBySql.size}`;
+  statementNamesBySql.set(sql, name);
+  return name;
+}
+
 export async function queryRows<Row extends QueryResultRow>(
+  database: Database,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const result = await database.query<Row>({ name: getStatementName(sql), text: sql, values });
+  return result.rows;
+}
+
+/** For a query whose best plan depends on its values: PostgreSQL plans it on every call. */
+export async function queryRowsUnprepared<Row extends QueryResultRow>(
   database: Database,
   sql: string,
   values: unknown[] = [],
@@ -39,7 +61,7 @@ export async function executeStatement(
   sql: string,
   values: unknown[] = [],
 ): Promise<number> {
-  const result = await database.query(sql, values);
+  const result = await database.query({ name: getStatementName(sql), text: sql, values });
   return result.rowCount ?? 0;
 }
 

@@ -1,0 +1,48 @@
+import { queryOptionalRow, type Database } from '../database/queries.js';
+import type { Teacher } from './teacher-schemas.js';
+
+/** A user who has turned off "I teach" keeps the profile that their past classes link to. */
+export function findTeacher(
+  database: Database,
+  teacherId: string,
+  now: Date,
+): Promise<Teacher | null> {
+  return queryOptionalRow(
+    database,
+    `SELECT
+       users.id,
+       users.display_name AS "displayName",
+       '/photos/' || users.photo_id AS "photoUrl",
+       users.bio,
+       users.home_city AS "homeCity",
+       users.social_links AS "socialLinks",
+       teacher_profiles.styles,
+       teacher_profiles.years_experience AS "yearsExperience",
+       (
+         SELECT count(*) FROM class_search WHERE teacher_id = $1 AND starts_at > $2
+       ) AS "upcomingClassCount",
+       (
+         SELECT count(*) FROM classes WHERE teacher_id = $1 AND status = 'completed'
+       ) AS "classesTaughtCount",
+       (
+         SELECT count(*)
+         FROM (
+           SELECT DISTINCT bookings.student_id
+           FROM classes
+           JOIN bookings ON bookings.class_id = classes.id
+           WHERE classes.teacher_id = $1
+             AND classes.status = 'completed'
+             AND bookings.status IN ('confirmed', 'attended')
+         ) AS students
+       ) AS "studentsServedCount"
+     FROM users
+     JOIN teacher_profiles ON teacher_profiles.user_id = users.id
+     WHERE users.id = $1
+       AND users.deleted_at IS NULL
+       AND (
+         users.is_teacher
+         OR EXISTS (SELECT FROM classes WHERE teacher_id = $1 AND status <> 'draft')
+       )`,
+    [teacherId, now],
+  );
+}
