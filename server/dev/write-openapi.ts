@@ -4,6 +4,11 @@ import {
   type ZodOpenApiOperationObject,
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
+import {
+  messageAcknowledgementSchema,
+  outgoingMessageSchema,
+  readReceiptSchema,
+} from '../src/chat/chat-schemas.js';
 import { errorResponseSchema } from '../src/http/api-error.js';
 import { getSuccessStatus } from '../src/http/create-router.js';
 import type { Route } from '../src/http/route.js';
@@ -47,6 +52,14 @@ const document = createDocument({
   openapi: '3.1.0',
   info: { title: 'Tadasa API', version: '1.0.0' },
   paths,
-  components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+  components: {
+    // Socket payloads that no route refers to.
+    schemas: {
+      OutgoingMessage: outgoingMessageSchema,
+      MessageAcknowledgement: messageAcknowledgementSchema,
+      ReadReceipt: readReceiptSchema,
+    },
+    securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
+  },
 });
 await writeFile(OUTPUT_FILE_URL, `${JSON.stringify(document, null, 2)}\n`);

@@ -4,9 +4,10 @@ CREATE TABLE notifications (
   user_id uuid NOT NULL REFERENCES users,
   type text NOT NULL,
   ref_id uuid NOT NULL,
-  class_id uuid REFERENCES classes ON DELETE CASCADE,
-  -- Bookings are never deleted, so this column needs no index.
-  booking_id uuid REFERENCES bookings,
+  -- No foreign keys, so that a notification can be written before the class row is locked.
+  -- A booking and its class are never deleted.
+  class_id uuid,
+  booking_id uuid,
   message_id uuid REFERENCES messages ON DELETE CASCADE,
   details jsonb NOT NULL,
   read boolean NOT NULL DEFAULT false,
@@ -14,7 +15,6 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_user_index ON notifications (user_id, created_at, id);
 CREATE INDEX notifications_unread_index ON notifications (user_id) WHERE NOT read;
-CREATE INDEX notifications_class_index ON notifications (class_id) WHERE class_id IS NOT NULL;
 CREATE INDEX notifications_message_index ON notifications (message_id) WHERE message_id IS NOT NULL;
 CREATE UNIQUE INDEX notifications_conversation_index ON notifications (user_id, ref_id)
   WHERE type = 'message';

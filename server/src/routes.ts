@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/auth-routes.js';
+import { chatRoutes } from './chat/chat-routes.js';
 import { categoryRoutes } from './classes/category-routes.js';
 import { classRoutes } from './classes/class-routes.js';
 import { discoveryRoutes } from './discovery/discovery-routes.js';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   ...userRoutes,
   ...photoRoutes,
   ...notificationRoutes,
+  ...chatRoutes,
   ...geocodingRoutes,
   ...discoveryRoutes,
   ...categoryRoutes,

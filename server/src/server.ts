@@ -2,9 +2,12 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { Logger } from 'pino';
 import { createApp, type AppOptions } from './app.js';
+import { chatSocketHandlers } from './chat/chat-socket-handlers.js';
 import { ConfigError } from './config.js';
 import type { AppContext, ServiceAdapters } from './context.js';
 import { assertDatabaseReachable, createPool } from './database/pool.js';
+import { acceptSocketConnections } from './realtime/socket-connections.js';
+import { startSocketServer } from './realtime/socket-server.js';
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
@@ -41,15 +44,28 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await assertDatabaseReachable(pool);
 
   const httpServer = createServer();
+  const { socketServer, stopSocketServer } = await startSocketServer(
+    httpServer,
+    databaseUrl,
+    logger,
+  );
   const url = `http://${host}:${await listenOnPort(httpServer, host, options.port)}`;
-  const context: AppContext = { ...adapters, pool, logger, publicUrl: options.publicUrl ?? url };
+  const context: AppContext = {
+    ...adapters,
+    pool,
+    socketServer,
+    logger,
+    publicUrl: options.publicUrl ?? url,
+  };
   httpServer.on('request', createApp(context, options));
+  const waitForSocketEvents = acceptSocketConnections(context, chatSocketHandlers);
+  socketServer.attach(httpServer);
 
   return {
     context,
     url,
     async stop() {
-      await once(httpServer.close(), 'close');
+      await stopSocketServer(waitForSocketEvents());
       await pool.end();
     },
   };

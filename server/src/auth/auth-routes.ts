@@ -1,4 +1,5 @@
 import { definePublicRoute, defineRoute } from '../http/route.js';
+import { getSessionRoom } from '../realtime/rooms.js';
 import { codeRequestSchema, codeVerificationSchema, signInResultSchema } from './auth-schemas.js';
 import { deleteSession } from './session-repository.js';
 import { sendSignInCode, signInWithCode } from './sign-in-service.js';
@@ -26,6 +27,9 @@ export const authRoutes = [
     path: '/auth/sign-out',
     operationId: 'signOut',
     summary: 'Ends the current session',
-    handle: ({ context, sessionId }) => deleteSession(context.pool, sessionId),
+    async handle({ context, sessionId }) {
+      await deleteSession(context.pool, sessionId);
+      context.socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
   }),
 ];

@@ -7,9 +7,14 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 // Every bigint here (amounts, counts, sequence numbers) is below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnectionCount?: number,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   const logConnectionError = (error: Error): void => {

@@ -10,7 +10,14 @@ import { parseInput } from './parse-input.js';
  * The app's generated endpoints use them as cache tags, and refetch after a change.
  */
 export type ResourceTag =
-  'Me' | 'Categories' | 'Classes' | 'Teachers' | 'Bookings' | 'Conversations' | 'Notifications';
+  | 'Me'
+  | 'Categories'
+  | 'Classes'
+  | 'Teachers'
+  | 'Bookings'
+  | 'Conversations'
+  | 'Messages'
+  | 'Notifications';
 
 interface RouteContract<Params, Query, Body, Result> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';

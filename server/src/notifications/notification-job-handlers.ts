@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import { defineJobHandler } from '../jobs/job.js';
+import { getUserRoom } from '../realtime/rooms.js';
 import { deliverNotificationJob, sendUserEmailJob, type UserEmail } from './notification-jobs.js';
 import { findNotification } from './notification-repository.js';
 import type { NotificationSettings, NotificationType } from './notification-schemas.js';
@@ -19,13 +20,15 @@ const CATEGORY_BY_NOTIFICATION_TYPE: Record<NotificationType, keyof Notification
 };
 
 async function deliverNotification(
-  { pool, pushGateway }: AppContext,
+  { pool, pushGateway, socketServer }: AppContext,
   { notificationId }: { notificationId: string },
 ): Promise<void> {
   const notification = await findNotification(pool, notificationId);
-  if (!notification || notification.read) return;
+  if (!notification) return;
+  const { userId, type, refId, read } = notification;
+  socketServer.to(getUserRoom(userId)).emit('notification:new', notification);
+  if (read) return;
 
-  const { userId, type, refId } = notification;
   const settings = await getNotificationSettings(pool, userId);
   if (settings[CATEGORY_BY_NOTIFICATION_TYPE[type]]) await pushGateway.send(userId, type, refId);
 }

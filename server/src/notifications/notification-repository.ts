@@ -108,3 +108,34 @@ export async function markAllNotificationsRead(database: Database, userId: strin
     [userId],
   );
 }
+
+/** Points the conversation's unread notification at a newer message. Returns false if none matches. */
+export async function updateUnreadMessageNotification(
+  database: Database,
+  {
+    userId,
+    conversationId,
+    messageId,
+  }: { userId: string; conversationId: string; messageId: string },
+  { createdAfter, now }: { createdAfter: Date; now: Date },
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    database,
+    `UPDATE notifications
+     SET message_id = $3, created_at = $5
+     WHERE type = 'message' AND user_id = $1 AND ref_id = $2 AND NOT read AND created_at > $4`,
+    [userId, conversationId, messageId, createdAfter, now],
+  );
+  return rowCount > 0;
+}
+
+export async function markMessageNotificationsRead(
+  database: Database,
+  messageIds: string[],
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE notifications SET read = true WHERE message_id = ANY($1)',
+    [messageIds],
+  );
+}

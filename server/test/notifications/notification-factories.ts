@@ -1,7 +1,11 @@
 import { createNotifications } from '../../src/notifications/create-notifications.js';
 import { insertClassRow } from '../support/row-factories.js';
 import { server } from '../support/test-server.js';
-import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
+import { createTestStudent, createTestTeacher, type TestUser } from '../support/user-factories.js';
+
+export async function listNotifications(user: TestUser) {
+  return (await user.api.get('/me/notifications').expect(200)).body.items;
+}
 
 /** Stores a PayPal booking of 18.00 EUR without the notifications that booking would cause. */
 export async function insertBookedClass({ status = 'confirmed', paymentStatus = 'paid' } = {}) {

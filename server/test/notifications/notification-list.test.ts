@@ -2,11 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createNotifications } from '../../src/notifications/create-notifications.js';
 import { advanceTime, server } from '../support/test-server.js';
 import type { TestUser } from '../support/user-factories.js';
-import { insertBookedClass } from './notification-factories.js';
-
-async function listNotifications(user: TestUser) {
-  return (await user.api.get('/me/notifications').expect(200)).body.items;
-}
+import { insertBookedClass, listNotifications } from './notification-factories.js';
 
 async function getUnreadCount(user: TestUser) {
   return (await user.api.get('/me/notifications/unread-count').expect(200)).body.unreadCount;
