@@ -1,4 +1,6 @@
 import { authRoutes } from './auth/auth-routes.js';
+import { bookingRoutes } from './bookings/booking-routes.js';
+import { enrollmentRoutes } from './bookings/enrollment-routes.js';
 import { chatRoutes } from './chat/chat-routes.js';
 import { categoryRoutes } from './classes/category-routes.js';
 import { classRoutes } from './classes/class-routes.js';
@@ -21,4 +23,6 @@ export const routes: Route[] = [
   ...discoveryRoutes,
   ...categoryRoutes,
   ...classRoutes,
+  ...bookingRoutes,
+  ...enrollmentRoutes,
 ];

@@ -1,3 +1,4 @@
+import { ApiError } from '../http/api-error.js';
 import type { FieldErrorCode } from '../http/error-codes.js';
 import { findAmountError, type PaymentMethod } from '../money/payment-methods.js';
 import type { PaymentProviders } from '../payments/payment-provider.js';
@@ -22,5 +23,17 @@ export function listAvailablePaymentMethods(
   if (yogaClass.priceMinor === 0) return [];
   return yogaClass.paymentMethods.filter(
     (paymentMethod) => findPaymentMethodError(paymentMethod, yogaClass, providers) === null,
+  );
+}
+
+export function assertPaymentMethodAvailable(
+  paymentMethod: PaymentMethod,
+  yogaClass: ClassRow,
+  providers: PaymentProviders,
+): void {
+  if (listAvailablePaymentMethods(yogaClass, providers).includes(paymentMethod)) return;
+  throw new ApiError(
+    'payment_method_unavailable',
+    `paymentMethod (${paymentMethod}) is not in availablePaymentMethods`,
   );
 }
