@@ -1,8 +1,10 @@
 import { runCommand } from '../src/commands/run-command.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
+import { createPool } from '../src/database/pool.js';
 import { createLogger } from '../src/logger.js';
 import { runService } from '../src/run-service.js';
 import { createDatabaseIfMissing } from './database-admin.js';
+import { insertDemoData } from './demo-data/insert-demo-data.js';
 import { readDevConfig } from './dev-config.js';
 import { loggingMailer } from './logging-mailer.js';
 import { previewCors } from './preview-cors.js';
@@ -13,6 +15,9 @@ await runCommand(async () => {
   const logger = createLogger('warn');
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger);
+  await insertDemoData({ pool });
+  await pool.end();
 
   console.log(`API: http://${config.HOST}:${config.PORT}`);
   await runService({

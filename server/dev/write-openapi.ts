@@ -4,15 +4,11 @@ import {
   type ZodOpenApiOperationObject,
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
-import {
-  messageAcknowledgementSchema,
-  outgoingMessageSchema,
-  readReceiptSchema,
-} from '../src/chat/chat-schemas.js';
 import { errorResponseSchema } from '../src/http/api-error.js';
 import { getSuccessStatus } from '../src/http/create-router.js';
 import type { Route } from '../src/http/route.js';
 import { routes } from '../src/routes.js';
+import { socketOperation } from './socket-operation.js';
 
 const OUTPUT_FILE_URL = new URL('../openapi.json', import.meta.url);
 const JSON_CONTENT_TYPE = 'application/json';
@@ -42,7 +38,7 @@ function createOperation({ contract, isPublic }: Route): ZodOpenApiOperationObje
   };
 }
 
-const paths: ZodOpenApiPathsObject = {};
+const paths: ZodOpenApiPathsObject = { '/socket.io/': { get: socketOperation } };
 for (const route of routes) {
   const { path, method } = route.contract;
   paths[path] = { ...paths[path], [method]: createOperation(route) };
@@ -52,14 +48,6 @@ const document = createDocument({
   openapi: '3.1.0',
   info: { title: 'Tadasa API', version: '1.0.0' },
   paths,
-  components: {
-    // Socket payloads that no route refers to.
-    schemas: {
-      OutgoingMessage: outgoingMessageSchema,
-      MessageAcknowledgement: messageAcknowledgementSchema,
-      ReadReceipt: readReceiptSchema,
-    },
-    securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
-  },
+  components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
 });
 await writeFile(OUTPUT_FILE_URL, `${JSON.stringify(document, null, 2)}\n`);

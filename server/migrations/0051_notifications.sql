@@ -4,8 +4,7 @@ CREATE TABLE notifications (
   user_id uuid NOT NULL REFERENCES users,
   type text NOT NULL,
   ref_id uuid NOT NULL,
-  -- No foreign keys, so that a notification can be written before the class row is locked.
-  -- A booking and its class are never deleted.
+  -- A booking and its class are never deleted, so foreign key checks would only slow booking down.
   class_id uuid,
   booking_id uuid,
   message_id uuid REFERENCES messages ON DELETE CASCADE,

@@ -1,4 +1,4 @@
-import { hoursToSeconds } from 'date-fns';
+import { secondsInDay } from 'date-fns/constants';
 import { getClassSummariesById } from '../classes/class-summary-repository.js';
 import type { Database } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
@@ -14,9 +14,9 @@ import {
 } from './conversation-repository.js';
 
 const CONVERSATION_WITHOUT_BOOKING_LIMIT: RateLimit = {
-  name: 'conversationsWithoutBooking',
+  name: 'conversations_without_booking_per_user',
   maxCount: 30,
-  windowSeconds: hoursToSeconds(24),
+  windowSeconds: secondsInDay,
 };
 
 /** An unknown conversation and another pair's conversation get the same error. */

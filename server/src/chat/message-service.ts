@@ -21,7 +21,7 @@ import {
   updateReadAt,
 } from './message-repository.js';
 
-const MESSAGE_LIMIT: RateLimit = { name: 'messages', maxCount: 60, windowSeconds: 60 };
+const MESSAGE_LIMIT: RateLimit = { name: 'messages_per_user', maxCount: 60, windowSeconds: 60 };
 /** A message that follows an unread one within this time is not pushed again. */
 const BURST_GAP_MINUTES = 5;
 

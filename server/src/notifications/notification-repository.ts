@@ -24,8 +24,7 @@ const SELECT_NOTIFICATIONS = `
         'title', classes.title,
         'teacher', ${buildUserSummarySql('teachers')},
         'startsAt', classes.starts_at,
-        'timeZone', classes.time_zone,
-        'cancelReason', classes.cancel_reason
+        'timeZone', classes.time_zone
       )
       FROM classes
       JOIN users AS teachers ON teachers.id = classes.teacher_id
@@ -40,6 +39,7 @@ const SELECT_NOTIFICATIONS = `
           WHEN bookings.payment_status IN ('refund_pending', 'manual_refund_required', 'refunded')
           THEN bookings.payment_status
         END,
+        'cancelReason', bookings.cancel_reason,
         'amountMinor', bookings.amount_minor,
         'currency', bookings.currency
       )

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../http/field-schemas.js';
 import { createPageSchema } from '../http/pagination.js';
+import { paymentMethodSchema } from '../money/payment-methods.js';
 import { userSummarySchema } from '../users/user-schemas.js';
 
 const MAX_DEVICE_TOKEN_LENGTH = 1024;
@@ -37,7 +38,6 @@ const notificationClassSchema = z
     teacher: userSummarySchema,
     startsAt: z.iso.datetime({ offset: true }),
     timeZone: z.string(),
-    cancelReason: z.string().nullable(),
   })
   .meta({ id: 'NotificationClass' });
 
@@ -45,8 +45,9 @@ const notificationBookingSchema = z
   .object({
     id: idSchema,
     student: userSummarySchema,
-    paymentMethod: z.enum(['card', 'paypal', 'cash']).nullable(),
+    paymentMethod: paymentMethodSchema.nullable(),
     refundStatus: z.enum(['refund_pending', 'manual_refund_required', 'refunded']).nullable(),
+    cancelReason: z.string().nullable(),
     amountMinor: z.int(),
     currency: z.string(),
   })
