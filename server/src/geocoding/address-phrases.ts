@@ -1,8 +1,11 @@
 import { normalizePlaceName } from './normalize-place-name.js';
 
 const MAX_WORDS_PER_PHRASE = 7;
-/** Commas, house numbers and postal codes separate the segments of an address. */
-const SEGMENT_SEPARATOR_PATTERN = /[,;\n，、،]|\w*\d\w*/;
+/**
+ * Commas, house numbers and postal codes separate the segments of an address. A Japanese or
+ * Chinese address has none: there a segment ends with a suffix such as 市 (city).
+ */
+const SEGMENT_SEPARATOR_PATTERN = /[,;\n，、،]|\w*\d\w*|(?<=\p{Script=Han}{2}[都道府県省市区])/u;
 
 /** Consecutive words of one address segment, which may be a town's name. */
 export interface Phrase {

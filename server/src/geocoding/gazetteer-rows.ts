@@ -6,9 +6,14 @@ import type { Town } from './read-geonames-towns.js';
 const PRIMARY_NAME_BONUS = 1;
 const AREA_NAME_BONUS = 0.75;
 const ALTERNATE_NAME_BONUS = 0;
+const AIRPORT_CODE_BONUS = -2;
+const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$/;
 const TOWNS_PER_AREA = 8;
 
-export interface PlaceRow extends Omit<Town, 'alternateNames'> {
+export interface PlaceRow extends Pick<
+  Town,
+  'id' | 'name' | 'lat' | 'lng' | 'timeZone' | 'population' | 'isDistrict'
+> {
   label: string;
   areaNames: string[];
 }
@@ -23,16 +28,28 @@ function normalizePlaceNames(names: string[]): string[] {
   return [...new Set(names.map(normalizePlaceName))].filter((name) => name !== '');
 }
 
+/** Returns "NSW" for "New South Wales". GeoNames has postal abbreviations for few countries. */
+function getInitials(regionName: string): string {
+  return regionName.replace(/\P{Uppercase_Letter}/gu, '');
+}
+
 export function createPlaceRow(town: Town): PlaceRow {
   const { englishName, allNames } = getCountryNames(town.countryCode);
   const regionLabel = town.regionName.includes(town.name) ? '' : town.regionName;
   const labelParts = new Set([town.name, regionLabel, englishName]);
   return {
-    ...town,
+    id: town.id,
+    name: town.name,
+    lat: town.lat,
+    lng: town.lng,
+    timeZone: town.timeZone,
+    population: town.population,
+    isDistrict: town.isDistrict,
     label: [...labelParts].filter((part) => part !== '').join(', '),
     areaNames: normalizePlaceNames([
       town.regionName,
       town.regionCode,
+      getInitials(town.regionName),
       town.countryCode,
       ...allNames,
     ]),
@@ -44,10 +61,15 @@ function createNameRow(town: Town, normalizedName: string, bonus: number): NameR
 }
 
 export function createTownNameRows(town: Town): NameRow[] {
-  const primaryName = normalizePlaceName(town.name);
-  return normalizePlaceNames([town.name, ...town.alternateNames]).map((name) =>
-    createNameRow(town, name, name === primaryName ? PRIMARY_NAME_BONUS : ALTERNATE_NAME_BONUS),
+  const bonusByName = new Map(
+    town.alternateNames.map((name) => [
+      normalizePlaceName(name),
+      AIRPORT_CODE_PATTERN.test(name) ? AIRPORT_CODE_BONUS : ALTERNATE_NAME_BONUS,
+    ]),
   );
+  bonusByName.set(normalizePlaceName(town.name), PRIMARY_NAME_BONUS);
+  bonusByName.delete('');
+  return Array.from(bonusByName, ([name, bonus]) => createNameRow(town, name, bonus));
 }
 
 /**

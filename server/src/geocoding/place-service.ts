@@ -11,6 +11,10 @@ const EXACT_NAME_BONUS = 1.5;
 const END_OF_ADDRESS_BONUS = 2.5;
 const WHOLE_SEGMENT_BONUS = 4;
 const AREA_MATCH_BONUS = 4;
+const ABBREVIATION_PENALTY = 4;
+
+/** In "Milano MI", the short word abbreviates a region and does not start "Minsk". */
+const ABBREVIATION_PATTERN = /^[a-z]{1,3}$/;
 
 /** Removes the town's region and country from `text`, whose end may be partly typed. */
 function removeAreaNames(text: string, areaNames: string[]): string {
@@ -25,12 +29,14 @@ function removeAreaNames(text: string, areaNames: string[]): string {
 function calculateScore(match: NameMatch, phrase: Phrase): number {
   const unmatchedText = removeAreaNames(phrase.followingText, match.areaNames);
   const endsAddress = unmatchedText === '';
+  const endsSegment = phrase.endsSegment || endsAddress || ABBREVIATION_PATTERN.test(unmatchedText);
 
   let score = match.baseScore;
   if (match.isExact) score += EXACT_NAME_BONUS;
   if (endsAddress) score += END_OF_ADDRESS_BONUS;
-  if (phrase.startsSegment && (phrase.endsSegment || endsAddress)) score += WHOLE_SEGMENT_BONUS;
+  if (phrase.startsSegment && endsSegment) score += WHOLE_SEGMENT_BONUS;
   if (unmatchedText !== phrase.followingText) score += AREA_MATCH_BONUS;
+  if (ABBREVIATION_PATTERN.test(phrase.text)) score -= ABBREVIATION_PENALTY;
   return score;
 }
 
@@ -50,8 +56,10 @@ export async function searchPlaces(database: Database, searchText: string): Prom
         .map((match) => ({ match, score: calculateScore(match, phrase) })),
     )
     .sort((first, second) => second.score - first.score);
-  const matchesByPlaceId = new Map(scoredMatches.map(({ match }) => [match.placeId, match]));
-  return [...matchesByPlaceId.values()]
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map((match) => placeSchema.parse(match));
+  const placesByLabel = new Map<string, Place>();
+  for (const { match } of scoredMatches) {
+    if (placesByLabel.size === MAX_CANDIDATE_COUNT) break;
+    if (!placesByLabel.has(match.label)) placesByLabel.set(match.label, placeSchema.parse(match));
+  }
+  return [...placesByLabel.values()];
 }

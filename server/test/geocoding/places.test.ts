@@ -48,6 +48,10 @@ describe('GET /places', () => {
     ['Rua de São Paulo 12, 1200-109 Lisboa', 'Lisbon, Portugal'],
     ['12 London Road Oxford OX3 7PA', 'Oxford, England, United Kingdom'],
     ['20 Washington Ave, Portland, ME 04101, USA', 'Portland, Maine, United States'],
+    ['Via Roma 1, 20121 Milano MI', 'Milan, Lombardy, Italy'],
+    ['Av. Paulista 1000, São Paulo - SP', 'São Paulo, Brazil'],
+    ['Newcastle NSW 2300', 'Newcastle, New South Wales, Australia'],
+    ['神奈川県横浜市中区山下町1-2', 'Yokohama, Kanagawa, Japan'],
     ['Jl. Hanoman 44, Ubud, Bali 80571', 'Ubud, Bali, Indonesia'],
   ])('resolves %j to %s', async (searchText, expectedLabel) => {
     expect((await searchLabels(searchText))[0]).toBe(expectedLabel);
