@@ -45,6 +45,8 @@ CREATE INDEX class_search_grid_index ON class_search (grid_cell_id, starts_at, c
 CREATE INDEX class_search_point_index ON class_search (lat, lng)
   INCLUDE (starts_at, class_id, teacher_id, category_id, price_minor, currency, format, search_text)
   WHERE lat IS NOT NULL;
+-- For a viewport whose latitudes hold many classes and whose longitudes hold few.
+CREATE INDEX class_search_lng_index ON class_search (lng, lat) WHERE lat IS NOT NULL;
 CREATE INDEX class_search_teacher_index ON class_search (teacher_id, starts_at, class_id);
 CREATE INDEX class_search_category_index ON class_search (category_id, format, currency, price_minor);
 CREATE INDEX class_search_price_index ON class_search (currency, price_minor);

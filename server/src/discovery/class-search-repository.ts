@@ -15,8 +15,8 @@ import {
   type ClassSearch,
 } from './search-conditions.js';
 
-/** Text that occurs in fewer than about 1 in this many classes is searched by its index. */
 const SCANNED_ROWS_PER_RESULT = 200;
+const MAX_SCANNED_ROW_COUNT = 30_000;
 
 /** The columns of `class_search` that its time, grid and point indexes all include. */
 const INDEXED_COLUMNS = raw(
@@ -35,35 +35,48 @@ function buildSoonestRowsQuery(source: Sql, condition: Sql, limit: number): Sql 
 
 /**
  * Returns queries for the `limit` soonest matches. The result is that of the first query to
- * return `limit` rows, or that of the last. PostgreSQL cannot estimate how common a text is, so
- * the first query scans a bounded number of rows for it, and the second uses the text index.
+ * return `limit` rows, or that of the last. PostgreSQL cannot estimate how many classes match a
+ * text or an area, so the first query scans a bounded number of rows in time order, which finds
+ * a common one, and the second sorts all matches, which suits a rare one.
  */
 export function listSoonestMatchQueries(search: ClassSearch, limit: number): Sql[] {
   const table = sql`class_search`;
   const condition = buildSearchCondition(search);
   const terms = listSearchTerms(search);
-  if (terms.length === 0) return [buildSoonestRowsQuery(table, condition, limit)];
+  if (terms.length === 0 && !search.bounds) return [buildSoonestRowsQuery(table, condition, limit)];
 
-  const scannedRowCount = limit * SCANNED_ROWS_PER_RESULT;
+  const scannedRowCount = Math.min(limit * SCANNED_ROWS_PER_RESULT, MAX_SCANNED_ROW_COUNT);
   const soonestRows = buildSoonestRowsQuery(table, buildTimeCondition(search), scannedRowCount);
+  const textIndexCondition =
+    terms.length > 0
+      ? sql`build_ngram_vector(search_text) @@ build_ngram_query(${terms})`
+      : sql`true`;
   // OFFSET 0 keeps the outer ORDER BY from selecting the time index.
-  const indexMatches = sql`
+  const allMatches = sql`
     SELECT ${INDEXED_COLUMNS}
     FROM class_search
-    WHERE ${condition} AND build_ngram_vector(search_text) @@ build_ngram_query(${terms})
+    WHERE ${condition} AND ${textIndexCondition}
     OFFSET 0`;
   return [
     buildSoonestRowsQuery(sql`(${soonestRows}) AS soonest_rows`, condition, limit),
-    buildSoonestRowsQuery(sql`(${indexMatches}) AS index_matches`, sql`true`, limit),
+    buildSoonestRowsQuery(sql`(${allMatches}) AS all_matches`, sql`true`, limit),
   ];
 }
 
-function buildSummariesQuery(matchesQuery: Sql): Sql {
-  return sql`
+function querySummaries(
+  database: Database,
+  search: ClassSearch,
+  matchesQuery: Sql,
+): Promise<ClassSummary[]> {
+  const { text, values } = sql`
     SELECT ${raw(CLASS_SUMMARY_COLUMNS)}
     FROM (${matchesQuery}) AS matches
     JOIN classes ON classes.id = matches.class_id ${raw(CLASS_SUMMARY_JOINS)}
     ORDER BY matches.starts_at, matches.class_id`;
+  // Which index suits a filter depends on how common its value is.
+  return listAttributeConditions(search).length > 0
+    ? queryRowsUnprepared(database, text, values)
+    : queryRows(database, text, values);
 }
 
 export async function listSoonestClasses(
@@ -71,12 +84,9 @@ export async function listSoonestClasses(
   search: ClassSearch,
   limit: number,
 ): Promise<ClassSummary[]> {
-  // Which index suits a filter depends on how common its value is.
-  const executeQuery = listAttributeConditions(search).length > 0 ? queryRowsUnprepared : queryRows;
   let summaries: ClassSummary[] = [];
   for (const matchesQuery of listSoonestMatchQueries(search, limit)) {
-    const { text, values } = buildSummariesQuery(matchesQuery);
-    summaries = await executeQuery(database, text, values);
+    summaries = await querySummaries(database, search, matchesQuery);
     if (summaries.length === limit) break;
   }
   return summaries;
@@ -97,8 +107,5 @@ export function listSoonestClassesInRadius(
   const cellMatches = sql`
     unnest((SELECT ${listGridCellIds(search, radiusKm)}::integer[])) AS cell_id,
     LATERAL (${buildSoonestRowsQuery(sql`class_search`, cellCondition, limit)}) AS cell_matches`;
-  const { text, values } = buildSummariesQuery(
-    buildSoonestRowsQuery(cellMatches, sql`true`, limit),
-  );
-  return queryRows(database, text, values);
+  return querySummaries(database, search, buildSoonestRowsQuery(cellMatches, sql`true`, limit));
 }

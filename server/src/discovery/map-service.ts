@@ -55,6 +55,8 @@ function convertCellsToMarkers(cells: MapPin[]): Omit<MapMarkers, 'isPartial'> {
 }
 
 export async function getMapMarkers(database: Database, query: MapQuery): Promise<MapMarkers> {
+  if (query.format === 'online') return { pins: [], clusters: [], totalCount: 0, isPartial: false };
+
   const filters = { ...query, now: new Date() };
   const search = { ...filters, bounds: query };
   const zoomLevel = getZoomLevel(query);
