@@ -3,7 +3,7 @@ import { milliseconds, subMilliseconds, type Duration } from 'date-fns';
 import { upsertConversation } from '../../src/chat/conversation-repository.js';
 import { insertMessage, updateReadAt } from '../../src/chat/message-repository.js';
 import { createNotifications } from '../../src/notifications/create-notifications.js';
-import { AIKO, INES, LUCAS, MAYA, RITA, SARA, TOMAS, type DemoPerson } from './demo-people.js';
+import { AIKO, INES, LUCAS, MAYA, RITA, TOMAS, type DemoPerson } from './demo-people.js';
 import type { InsertedClass } from './insert-demo-class.js';
 import { findOrInsertDemoUser, type DemoContext } from './insert-demo-users.js';
 
