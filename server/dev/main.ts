@@ -2,6 +2,7 @@ import { runCommand } from '../src/commands/run-command.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
 import { createPool } from '../src/database/pool.js';
 import { createLogger } from '../src/logger.js';
+import { createPaymentProviders } from '../src/payments/payment-config.js';
 import { runService } from '../src/run-service.js';
 import { createDatabaseIfMissing } from './database-admin.js';
 import { insertDemoData } from './demo-data/insert-demo-data.js';
@@ -9,6 +10,7 @@ import { readDevConfig } from './dev-config.js';
 import { loggingMailer } from './logging-mailer.js';
 import { previewCors } from './preview-cors.js';
 import { createRecordingPushGateway } from './recording-push-gateway.js';
+import { startDevPaymentProvider } from './start-dev-payment-provider.js';
 
 await runCommand(async () => {
   const config = readDevConfig();
@@ -17,6 +19,7 @@ await runCommand(async () => {
   await migrateDatabase(config.DATABASE_URL, logger);
   const pool = createPool(config.DATABASE_URL, logger);
   await insertDemoData({ pool });
+  const paymentProvider = await startDevPaymentProvider(pool, config);
   await pool.end();
 
   console.log(`API: http://${config.HOST}:${config.PORT}`);
@@ -28,9 +31,9 @@ await runCommand(async () => {
     logger,
     middleware: [previewCors],
     adapters: {
-      paymentProviders: {},
+      paymentProviders: createPaymentProviders(paymentProvider.environment),
       mailer: loggingMailer,
       pushGateway: createRecordingPushGateway(),
     },
-  });
+  }).finally(paymentProvider.stop);
 });

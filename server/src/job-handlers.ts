@@ -3,6 +3,7 @@ import { classJobHandlers } from './classes/class-job-handlers.js';
 import { discoveryJobHandlers } from './discovery/discovery-job-handlers.js';
 import type { JobHandler } from './jobs/job.js';
 import { notificationJobHandlers } from './notifications/notification-job-handlers.js';
+import { paymentJobHandlers } from './payments/payment-job-handlers.js';
 import { photoJobHandlers } from './photos/photo-job-handlers.js';
 
 export const jobHandlers: JobHandler[] = [
@@ -11,4 +12,5 @@ export const jobHandlers: JobHandler[] = [
   ...discoveryJobHandlers,
   ...notificationJobHandlers,
   ...classJobHandlers,
+  ...paymentJobHandlers,
 ];

@@ -3,6 +3,7 @@ import { parseConfig, serverConfigSchema } from './config.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtp-mailer.js';
 import { createLoggingPushGateway } from './notifications/push-gateway.js';
+import { createPaymentProviders } from './payments/payment-config.js';
 import { runService } from './run-service.js';
 
 await runCommand(async () => {
@@ -16,7 +17,7 @@ await runCommand(async () => {
     trustedProxyCount: config.TRUST_PROXY,
     logger,
     adapters: {
-      paymentProviders: {},
+      paymentProviders: createPaymentProviders(process.env),
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       pushGateway: createLoggingPushGateway(logger),
     },

@@ -9,6 +9,9 @@ import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
 import { notificationRoutes } from './notifications/notification-routes.js';
+import { paymentRoutes } from './payments/payment-routes.js';
+import { payoutRoutes } from './payments/payout-routes.js';
+import { webhookRoutes } from './payments/webhook-routes.js';
 import { photoRoutes } from './photos/photo-routes.js';
 import { userRoutes } from './users/user-routes.js';
 
@@ -25,4 +28,7 @@ export const routes: Route[] = [
   ...classRoutes,
   ...bookingRoutes,
   ...enrollmentRoutes,
+  ...paymentRoutes,
+  ...payoutRoutes,
+  ...webhookRoutes,
 ];

@@ -68,17 +68,6 @@ export const enrollmentRoutes = [
   }),
   defineRoute({
     method: 'post',
-    path: '/bookings/{bookingId}/refund-returned',
-    operationId: 'markRefundReturned',
-    summary: 'Records that the teacher returned refundDueMinor outside the app',
-    tags: ['Bookings'],
-    params: bookingParamsSchema,
-    response: enrollmentSchema,
-    handle: ({ context, userId, params }) =>
-      updateEnrollment(context.pool, userId, params.bookingId, { type: 'refund_returned' }),
-  }),
-  defineRoute({
-    method: 'post',
     path: '/classes/{classId}/cancel',
     operationId: 'cancelClass',
     summary: 'Cancels a class and its bookings, refunds what was paid and notifies the students',

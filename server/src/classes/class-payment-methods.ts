@@ -4,6 +4,13 @@ import { findAmountError, type PaymentMethod } from '../money/payment-methods.js
 import type { PaymentProviders } from '../payments/payment-provider.js';
 import type { ClassRow } from './class-repository.js';
 
+export function isPaymentMethodOffered(
+  method: PaymentMethod,
+  providers: PaymentProviders,
+): boolean {
+  return method === 'cash' || providers[method] !== undefined;
+}
+
 /** Returns why `paymentMethod` does not work for the class now, or null when it does. */
 export function findPaymentMethodError(
   paymentMethod: PaymentMethod,
@@ -12,7 +19,7 @@ export function findPaymentMethodError(
 ): FieldErrorCode | null {
   const amountError = findAmountError(paymentMethod, { amountMinor: priceMinor, currency });
   if (amountError) return amountError;
-  const isOffered = paymentMethod === 'cash' || providers[paymentMethod] !== undefined;
+  const isOffered = isPaymentMethodOffered(paymentMethod, providers);
   return isOffered && isPayoutReady[paymentMethod] ? null : `${paymentMethod}_not_set_up`;
 }
 

@@ -24,6 +24,14 @@ export interface ClassRow extends ClassSummary, StoredClassFields {
   isPayoutReady: Record<PaymentMethod, boolean>;
 }
 
+/** The query needs `teacher_profiles`. */
+export const PAYOUT_READINESS_COLUMN = `
+  json_build_object(
+    'card', teacher_profiles.stripe_ready,
+    'paypal', teacher_profiles.paypal_email IS NOT NULL,
+    'cash', teacher_profiles.accepts_cash
+  ) AS "isPayoutReady"`;
+
 /** In the order of `listFieldValues`. */
 const FIELD_COLUMNS = `
   title, normalized_title, description, category_id, cover_photo_id, format, starts_at, time_zone,
@@ -70,11 +78,7 @@ export function findClass(database: Database, classId: string): Promise<ClassRow
        classes.revision,
        classes.updated_at AS "updatedAt",
        teacher_profiles.years_experience AS "teacherYearsExperience",
-       json_build_object(
-         'card', teacher_profiles.stripe_ready,
-         'paypal', teacher_profiles.paypal_email IS NOT NULL,
-         'cash', teacher_profiles.accepts_cash
-       ) AS "isPayoutReady"
+       ${PAYOUT_READINESS_COLUMN}
      FROM classes ${CLASS_SUMMARY_JOINS}
      JOIN teacher_profiles ON teacher_profiles.user_id = classes.teacher_id
      WHERE classes.id = $1`,

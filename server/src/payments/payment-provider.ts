@@ -9,6 +9,12 @@ export interface ProviderPayment extends Money {
   /** A Stripe account id or a PayPal email. */
   payee: string;
   description: string;
+  createdAt: Date;
+}
+
+export interface CreatedCheckout {
+  checkoutId: string;
+  checkoutUrl: string;
 }
 
 export interface Capture extends Money {
@@ -28,12 +34,16 @@ export type CheckoutState =
   | { status: 'open' | 'approved' | 'processing' | 'declined' | 'denied' | 'closed' }
   | { status: 'paid'; capture: Capture };
 
-export interface RefundState {
-  /** The sum of the capture's completed refunds. */
-  refundedAmountMinor: number;
-  /** Whether the latest refund failed permanently. */
-  isRefused: boolean;
-}
+/**
+ * `refundedAmountMinor` is the sum of the capture's completed refunds.
+ * - `pending`: a refund is in progress.
+ * - `refused`: the provider will not refund on the server's request.
+ * - `reported`: at least `refundedAmountMinor` has been refunded.
+ * - `failed`: a refund failed, possibly after it was reported, and none is in progress.
+ */
+export type RefundState =
+  | { status: 'pending' | 'refused' }
+  | { status: 'reported' | 'failed'; refundedAmountMinor: number };
 
 /** Identifies a `payments` row by whichever ids a webhook carries. */
 export interface PaymentReference {
@@ -46,18 +56,15 @@ export interface PaymentReference {
 
 export type ProviderEvent =
   | { type: 'checkout_changed'; reference: PaymentReference; state: CheckoutState }
-  | { type: 'refund_changed'; reference: PaymentReference; state: RefundState }
+  | { type: 'refund_changed'; reference: PaymentReference; fetchState: () => Promise<RefundState> }
   | { type: 'account_updated' | 'account_deauthorized'; accountId: string };
 
 /** A method throws when the outcome is unknown. Each one is safe to repeat. */
 export interface PaymentProvider {
-  createCheckout: (
-    payment: ProviderPayment,
-    returnUrl: string,
-  ) => Promise<{ checkoutId: string; checkoutUrl: string }>;
+  createCheckout: (payment: ProviderPayment, returnUrl: string) => Promise<CreatedCheckout>;
   getCheckoutState: (payment: ProviderPayment, checkoutId: string) => Promise<CheckoutState>;
-  /** Moves the money of an `approved` checkout. */
-  captureCheckout: (payment: ProviderPayment, checkoutId: string) => Promise<CheckoutState>;
+  /** Moves the money of an `approved` checkout. Absent when the provider does so by itself. */
+  captureCheckout?: (payment: ProviderPayment, checkoutId: string) => Promise<CheckoutState>;
   /** Prevents payment where it has not begun. */
   closeCheckout: (payment: ProviderPayment, checkoutId: string) => Promise<CheckoutState>;
   /** Refunds whatever remains of the capture. */
@@ -66,22 +73,35 @@ export interface PaymentProvider {
   parseWebhook: (rawBody: Buffer, headers: IncomingHttpHeaders) => Promise<ProviderEvent | null>;
 }
 
+export interface AccountOwner {
+  email: string;
+  displayName: string;
+  country: string;
+}
+
+export interface OnboardingUrls {
+  returnUrl: string;
+  /** Where a used or expired link leads. */
+  refreshUrl: string;
+}
+
+export type AccountStatus = 'ready' | 'incomplete' | 'disconnected';
+
 export interface CardProvider extends PaymentProvider {
   /** Returns the id of a new connected account. */
-  createAccount: (owner: {
-    email: string;
-    displayName: string;
-    country: string;
-  }) => Promise<string>;
-  createOnboardingUrl: (
-    accountId: string,
-    urls: { returnUrl: string; refreshUrl: string },
-  ) => Promise<string>;
-  getAccountStatus: (accountId: string) => Promise<'ready' | 'incomplete' | 'disconnected'>;
+  createAccount: (owner: AccountOwner) => Promise<string>;
+  createOnboardingUrl: (accountId: string, urls: OnboardingUrls) => Promise<string>;
+  getAccountStatus: (accountId: string) => Promise<AccountStatus>;
 }
 
 /** A method whose provider is not configured is not offered. */
 export interface PaymentProviders {
   card?: CardProvider;
   paypal?: PaymentProvider;
+}
+
+export function getProvider(providers: PaymentProviders, method: ProviderMethod): PaymentProvider {
+  const provider = providers[method];
+  if (!provider) throw new Error(`No provider is configured for method (${method})`);
+  return provider;
 }

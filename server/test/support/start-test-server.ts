@@ -4,7 +4,9 @@ import { jobHandlers } from '../../src/job-handlers.js';
 import { createRunnerOptions } from '../../src/jobs/job-runner.js';
 import { createLogger } from '../../src/logger.js';
 import type { Email } from '../../src/mail/mailer.js';
+import { createPaymentProviders } from '../../src/payments/payment-config.js';
 import { startServer, type ServerOptions } from '../../src/server.js';
+import { startFakeProvider } from '../fake-provider/start-fake-provider.js';
 import { clearDatabase } from './test-database.js';
 
 /** The time at which every test starts: Tuesday 8 June 2027, 09:41 in Lisbon. */
@@ -15,6 +17,7 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
   const sentEmails: Email[] = [];
   const pushGateway = createRecordingPushGateway();
   const { sentPushes, registeredTokens } = pushGateway;
+  const provider = await startFakeProvider();
   const server = await startServer({
     databaseUrl,
     host: '127.0.0.1',
@@ -22,7 +25,7 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
     trustedProxyCount: 1,
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     adapters: {
-      paymentProviders: {},
+      paymentProviders: createPaymentProviders(provider.environment),
       pushGateway,
       mailer: {
         async sendEmail(email) {
@@ -32,11 +35,13 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
     },
     ...options,
   });
+  provider.webhooks.serverUrl = server.url;
 
   return {
     ...server,
     databaseUrl,
     pool: server.context.pool,
+    provider,
     sentEmails,
     sentPushes,
     registeredTokens,
@@ -45,7 +50,12 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
       sentEmails.length = 0;
       sentPushes.length = 0;
       registeredTokens.length = 0;
+      provider.reset();
       await clearDatabase(server.context.pool);
+    },
+    async stop() {
+      await server.stop();
+      await provider.stop();
     },
   };
 }
