@@ -1,0 +1,29 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider } from 'react-redux';
+import { ToastHost } from './src/components/common/Toast';
+import { EnvironmentContext, type AppEnvironment } from './src/contexts/EnvironmentContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { createAppStore } from './src/store/createAppStore';
+import { subscribeToDeviceEvents } from './src/store/deviceEvents';
+
+export function App(environment: AppEnvironment): ReactElement {
+  const [store] = useState(() => createAppStore(environment));
+  const { networkStatus } = environment.adapters;
+
+  useEffect(() => subscribeToDeviceEvents(store.dispatch, networkStatus), [store, networkStatus]);
+
+  return (
+    <GestureHandlerRootView>
+      <EnvironmentContext value={environment}>
+        <Provider store={store}>
+          <KeyboardProvider>
+            <RootNavigator />
+            <ToastHost />
+          </KeyboardProvider>
+        </Provider>
+      </EnvironmentContext>
+    </GestureHandlerRootView>
+  );
+}

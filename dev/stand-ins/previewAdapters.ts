@@ -1,0 +1,18 @@
+import type { DeviceAdapters } from '../../src/types/deviceAdapters';
+import { networkStatus } from './networkStatus';
+import { photoPicker } from './photoPicker';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { PreviewGradient } from './PreviewGradient';
+import { PreviewMapView } from './PreviewMapView';
+import { tokenStorage } from './tokenStorage';
+import { urlHandler } from './urlHandler';
+
+export const previewAdapters: DeviceAdapters = {
+  tokenStorage,
+  photoPicker,
+  urlHandler,
+  networkStatus,
+  DateTimePicker: PreviewDateTimePicker,
+  Gradient: PreviewGradient,
+  MapView: PreviewMapView,
+};

@@ -1,0 +1,6 @@
+/** The checkboxes of preview.html. */
+type PreviewSetting = 'offline';
+
+export function isSettingEnabled(setting: PreviewSetting): boolean {
+  return localStorage.getItem(`preview.${setting}`) === 'true';
+}

@@ -1,0 +1,40 @@
+// The time zone of the device in every test, whatever the machine is set to.
+process.env.TZ = 'Europe/Lisbon';
+// Without it, axios uses Expo's mocked fetch and never reaches the server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'country-to-currency',
+  'immer',
+  'react-redux',
+  'redux-remember',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/server/'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+    transform: { '\\.svg$': '<rootDir>/test/support/svgTransformer.js' },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+  testTimeout: 120_000,
+};

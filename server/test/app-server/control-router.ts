@@ -1,0 +1,19 @@
+import express, { Router } from 'express';
+import { TEST_START_TIME, type TestServer } from '../support/start-test-server.js';
+
+export function createControlRouter(server: TestServer, setSystemTime: (time: Date) => void) {
+  const actions = {
+    async reset() {
+      setSystemTime(TEST_START_TIME);
+      await server.resetState();
+    },
+    'set-time': ({ time }) => setSystemTime(new Date(time)),
+    'run-due-jobs': () => server.runDueJobs(),
+    'list-emails': () => server.sentEmails,
+    'list-pushes': () => server.sentPushes,
+  };
+
+  return Router().post('/:action', express.json(), async (request, response) => {
+    response.json((await actions[request.params.action](request.body)) ?? null);
+  });
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { ClassDetail } from '../../services/api/generatedApi';
+import { radii, sizes } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { AppText } from '../common/AppText';
+import { Column } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { Section } from '../common/Section';
+import { CancellationSection } from './CancellationSection';
+import { CapacityCard } from './CapacityCard';
+import { ClassHeading } from './ClassHeading';
+import { MeetingLinkCard } from './MeetingLinkCard';
+import { PaymentMethodsSection } from './PaymentMethodsSection';
+import { ScheduleCard } from './ScheduleCard';
+import { VenueSection } from './VenueSection';
+
+export function ClassDetailBody({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
+  const styles = useStyles();
+  const { status, format, description, priceMinor, cancelReason, meetingUrl } = yogaClass;
+  const isPublished = status === 'published';
+  return (
+    <Column gap="xl" style={styles.body}>
+      <ClassHeading yogaClass={yogaClass} />
+      <Column gap="md">
+        {status === 'cancelled' && (
+          <Notice
+            tone="danger"
+            title="This class was cancelled"
+            message={cancelReason ?? undefined}
+          />
+        )}
+        {format === 'online' && isPublished && <MeetingLinkCard meetingUrl={meetingUrl} />}
+        <ScheduleCard yogaClass={yogaClass} />
+        {status !== 'cancelled' && <CapacityCard yogaClass={yogaClass} />}
+      </Column>
+      {description !== '' && (
+        <Section title="About this class">
+          <AppText variant="paragraph" color="textSecondary" selectable>
+            {description}
+          </AppText>
+        </Section>
+      )}
+      <VenueSection yogaClass={yogaClass} />
+      {isPublished && priceMinor > 0 && <PaymentMethodsSection yogaClass={yogaClass} />}
+      {isPublished && <CancellationSection yogaClass={yogaClass} />}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  body: {
+    marginTop: -radii.sheet,
+    padding: sizes.screenPadding,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+}));

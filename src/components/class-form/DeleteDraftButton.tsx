@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useDeleteClassMutation } from '../../services/api/generatedApi';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { LabelButton } from '../common/LabelButton';
+
+interface DeleteDraftButtonProps {
+  classId: string;
+  onDeleted: () => void;
+}
+
+export function DeleteDraftButton({ classId, onDeleted }: DeleteDraftButtonProps): ReactElement {
+  const [deleteClass, { isLoading, error }] = useDeleteClassMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function deleteDraft(): Promise<void> {
+    const result = await deleteClass({ classId });
+    if (result.error) return;
+    setIsSheetVisible(false);
+    onDeleted();
+  }
+
+  return (
+    <>
+      <LabelButton
+        label="Delete draft"
+        icon="trash-outline"
+        variant="dangerOutline"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ConfirmSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        icon="trash-outline"
+        title="Delete this draft?"
+        message="It can’t be undone."
+        confirmLabel="Yes, delete it"
+        dismissLabel="Keep draft"
+        isLoading={isLoading}
+        error={error}
+        onConfirm={deleteDraft}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ClassDetail, NewClass, User } from '../../services/api/generatedApi';
+import { getDeviceDate } from '../../utils/dateFormat';
+import { getDeviceTimeZone } from '../../utils/deviceLocale';
+import { createGeoPoint } from '../../utils/geoPoint';
+import { formatAmountInput } from '../../utils/money';
+import { parseAmount } from '../../utils/parseAmount';
+import { getDeviceCurrency } from '../../utils/timeZones';
+import { addCalendarDays, convertToInstant, convertToWallTime } from '../../utils/wallTime';
+import { getReadyPaymentMethods } from '../payouts/readyPaymentMethods';
+import type { ClassFormValues } from './classFormSchema';
+
+export function createDefaultFormValues(teacher: User): ClassFormValues {
+  return {
+    coverPhoto: null,
+    title: '',
+    category: null,
+    description: '',
+    date: addCalendarDays(getDeviceDate(), 1),
+    time: '18:00',
+    timeZone: getDeviceTimeZone(),
+    isTimeZoneSelected: false,
+    durationMin: 60,
+    format: 'in_person',
+    address: '',
+    point: null,
+    placeId: null,
+    meetingUrl: '',
+    capacity: '12',
+    price: '',
+    currency: getDeviceCurrency(),
+    paymentMethods: getReadyPaymentMethods(teacher.teacherProfile),
+  };
+}
+
+export function convertToFormValues(yogaClass: ClassDetail): ClassFormValues {
+  const { coverPhotoId, coverPhotoUrl, format, timeZone, currency } = yogaClass;
+  const point = createGeoPoint(yogaClass.lat, yogaClass.lng);
+  return {
+    coverPhoto: coverPhotoId && coverPhotoUrl ? { id: coverPhotoId, url: coverPhotoUrl } : null,
+    title: yogaClass.title,
+    category: { id: yogaClass.categoryId, name: yogaClass.categoryName },
+    description: yogaClass.description,
+    ...convertToWallTime(yogaClass.startsAt, timeZone),
+    timeZone,
+    isTimeZoneSelected: point !== null || format === 'online',
+    durationMin: yogaClass.durationMin,
+    format,
+    address: yogaClass.address ?? '',
+    point,
+    placeId: yogaClass.placeId,
+    meetingUrl: yogaClass.meetingUrl ?? '',
+    capacity: String(yogaClass.capacity),
+    price: formatAmountInput(yogaClass.priceMinor, currency),
+    currency,
+    paymentMethods: yogaClass.paymentMethods,
+  };
+}
+
+/** `values` must have passed `classFormSchema`. */
+export function convertToClassFields(values: ClassFormValues): NewClass {
+  const startsAt = convertToInstant(values, values.timeZone);
+  const { amountMinor } = parseAmount(values.price, values.currency);
+  if (!values.category || !startsAt || amountMinor === undefined) {
+    throw new Error('values.category, values.time or values.price was not validated');
+  }
+
+  const location =
+    values.format === 'online'
+      ? { meetingUrl: values.meetingUrl, address: null, lat: null, lng: null, placeId: null }
+      : {
+          meetingUrl: null,
+          address: values.address,
+          lat: values.point?.lat ?? null,
+          lng: values.point?.lng ?? null,
+          placeId: values.placeId,
+        };
+  return {
+    coverPhotoId: values.coverPhoto?.id ?? null,
+    title: values.title,
+    categoryId: values.category.id,
+    description: values.description,
+    startsAt: startsAt.toISOString(),
+    timeZone: values.timeZone,
+    durationMin: values.durationMin,
+    format: values.format,
+    ...location,
+    capacity: Number(values.capacity),
+    priceMinor: amountMinor,
+    currency: values.currency,
+    paymentMethods: amountMinor === 0 ? [] : values.paymentMethods,
+  };
+}

@@ -1,0 +1,17 @@
+import type { ClassSummary } from '../../services/api/generatedApi';
+import { formatCount } from '../../utils/textFormat';
+import type { StatusTagProps } from '../common/StatusTag';
+
+const LOW_SEAT_COUNT = 3;
+
+/** "Full" or "2 spots left". Null while there is plenty of room. */
+export function getSeatTag({
+  capacity,
+  enrolledCount,
+  status,
+}: ClassSummary): StatusTagProps | null {
+  const freeSeatCount = capacity - enrolledCount;
+  if (status !== 'published' || freeSeatCount > LOW_SEAT_COUNT) return null;
+  if (freeSeatCount === 0) return { label: 'Full', tone: 'muted' };
+  return { label: `${formatCount(freeSeatCount, 'spot')} left`, tone: 'accent' };
+}

@@ -1,0 +1,100 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { RevealErrorContext } from '../../contexts/RevealErrorContext';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { createStyleHook, useTheme } from '../../theme/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Called when the user dismisses the sheet. */
+  onClose: () => void;
+}
+
+interface BottomSheetProps extends SheetProps {
+  title?: string;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
+  /** False when a child, such as a wheel, needs vertical drags itself. */
+  isDraggable?: boolean;
+  children: ReactNode;
+}
+
+/** Children are mounted only while it is open. It covers toasts, so it shows its errors inline. */
+export function BottomSheet({
+  isVisible,
+  onClose,
+  title,
+  footer,
+  isDraggable = true,
+  children,
+}: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  // ActionSheet keeps the first `onClose` that it receives, and also calls it after `hide()`.
+  const dismissHandlerRef = useRef<() => void>(undefined);
+
+  useEffect(() => {
+    dismissHandlerRef.current = isVisible ? onClose : undefined;
+  }, [isVisible, onClose]);
+
+  useEffect(() => {
+    if (isVisible) sheetRef.current?.show();
+    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+  }, [isVisible]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled={isDraggable}
+      headerAlwaysVisible
+      disableElevation
+      drawUnderStatusBar={false}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+      onClose={() => dismissHandlerRef.current?.()}
+    >
+      {title !== undefined && (
+        <Row gap="md" justify="space-between" style={styles.titleRow}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            accessibilityLabel="Close sheet"
+            variant="muted"
+            onPress={onClose}
+          />
+        </Row>
+      )}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <RevealErrorContext value={null}>{children}</RevealErrorContext>
+      </ScrollView>
+      {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+    </ActionSheet>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.divider },
+  titleRow: { paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { sizes } from '../../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { GradientHeader } from './GradientHeader';
+import { Column, Row } from './Layout';
+
+interface TabHeaderProps {
+  title: string;
+  /** Shown above the title. */
+  overline?: ReactNode;
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, overline, action, children }: TabHeaderProps): ReactElement {
+  return (
+    <GradientHeader>
+      <Row gap="md" style={styles.titleRow}>
+        <Column flex={1}>
+          {overline}
+          <AppText
+            role="heading"
+            variant="display"
+            color="onHeader"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        </Column>
+        {action}
+      </Row>
+      {children}
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({ titleRow: { minHeight: sizes.touchTarget } });

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage, type RequestError } from '../../services/api/errorMessages';
+import { radii, sizes } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/theme';
+import { AppText } from './AppText';
+import { EntranceView } from './EntranceView';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+
+const TOAST_DURATION_MS = 4500;
+/** Clears a StickyFooter or the tab bar. */
+const BOTTOM_CLEARANCE = 86;
+
+const ICON_BY_KIND = {
+  success: 'checkmark-circle',
+  danger: 'alert-circle',
+  info: 'notifications',
+} as const;
+
+export function showToast(
+  kind: keyof typeof ICON_BY_KIND,
+  title: string,
+  description?: string,
+  onPress?: () => void,
+): void {
+  showMessage({ type: kind, message: title, description, onPress });
+  AccessibilityInfo.announceForAccessibility([title, description].filter(Boolean).join('. '));
+}
+
+/** `title` says what failed; the error's code says why. */
+export function showErrorToast(title: string, error: RequestError): void {
+  showToast('danger', title, getErrorMessage(error));
+}
+
+function Toast({ message: { type, message, description } }: MessageComponentProps): ReactElement {
+  const styles = useStyles();
+  const kind = type === 'success' || type === 'danger' ? type : 'info';
+  return (
+    <EntranceView style={styles.toast}>
+      <Icon name={ICON_BY_KIND[kind]} size={22} color="onInverse" />
+      <Column flex={1}>
+        <AppText variant="label" color="onInverse">
+          {message}
+        </AppText>
+        {description ? (
+          <AppText variant="footnote" color="onInverse" numberOfLines={4}>
+            {description}
+          </AppText>
+        ) : null}
+      </Column>
+    </EntranceView>
+  );
+}
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  return (
+    <FlashMessage
+      position={{ bottom, left: sizes.screenPadding, right: sizes.screenPadding }}
+      animated={false}
+      duration={TOAST_DURATION_MS}
+      MessageComponent={Toast}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 10,
+    paddingHorizontal: sizes.controlPadding,
+    borderRadius: radii.button,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+}));

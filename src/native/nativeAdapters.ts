@@ -1,0 +1,18 @@
+import type { DeviceAdapters } from '../types/deviceAdapters';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeGradient } from './NativeGradient';
+import { NativeMapView } from './NativeMapView';
+import { networkStatus } from './networkStatus';
+import { photoPicker } from './photoPicker';
+import { tokenStorage } from './tokenStorage';
+import { urlHandler } from './urlHandler';
+
+export const nativeAdapters: DeviceAdapters = {
+  tokenStorage,
+  photoPicker,
+  urlHandler,
+  networkStatus,
+  DateTimePicker: NativeDateTimePicker,
+  Gradient: NativeGradient,
+  MapView: NativeMapView,
+};

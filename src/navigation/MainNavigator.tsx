@@ -1,0 +1,54 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+import { useCurrentUser } from '../contexts/CurrentUserContext';
+import { BookingScreen } from '../screens/BookingScreen';
+import { ClassDetailScreen } from '../screens/ClassDetailScreen';
+import { CreateClassScreen } from '../screens/CreateClassScreen';
+import { EditClassScreen } from '../screens/EditClassScreen';
+import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { EnrollmentsScreen } from '../screens/EnrollmentsScreen';
+import { PayoutsScreen } from '../screens/PayoutsScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { getLinkAction, type PendingLink } from './deepLinks';
+import type { MainParamList } from './routeTypes';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<MainParamList>();
+
+export function MainNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactElement {
+  const { isProfileComplete } = useCurrentUser();
+  const navigationRef = useNavigationContainerRef<MainParamList>();
+  const { url, clearUrl } = pendingLink;
+
+  useEffect(() => {
+    if (url === null || !isProfileComplete) return;
+    const action = getLinkAction(url);
+    if (action) navigationRef.dispatch(action);
+    clearUrl();
+  }, [url, clearUrl, isProfileComplete, navigationRef]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isProfileComplete ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+            <Stack.Screen name="Booking" component={BookingScreen} />
+            <Stack.Screen name="CreateClass" component={CreateClassScreen} />
+            <Stack.Screen name="EditClass" component={EditClassScreen} />
+            <Stack.Screen name="Enrollments" component={EnrollmentsScreen} />
+            <Stack.Screen name="Payouts" component={PayoutsScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ListMyBookingsApiArg, ListMyClassesApiArg } from '../services/api/generatedApi';
+
+export type BookingPeriod = NonNullable<ListMyBookingsApiArg['period']>;
+export type ClassTab = ListMyClassesApiArg['tab'];
+
+export type SignInParamList = {
+  Welcome: undefined;
+  CodeEntry: { email: string };
+};
+
+export type TabParamList = {
+  Discover: undefined;
+  MySpace: { role: 'student' | 'teacher'; period?: BookingPeriod; classTab?: ClassTab } | undefined;
+  Profile: undefined;
+};
+
+export type MainParamList = {
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  EditProfile: undefined;
+  Settings: undefined;
+  Payouts: undefined;
+  ClassDetail: { classId: string };
+  CreateClass: undefined;
+  EditClass: { classId: string };
+  Enrollments: { classId: string };
+  Booking: { bookingId: string };
+};
+
+export type SignInScreenProps<Name extends keyof SignInParamList> = NativeStackScreenProps<
+  SignInParamList,
+  Name
+>;
+
+export type MainScreenProps<Name extends keyof MainParamList> = NativeStackScreenProps<
+  MainParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  MainScreenProps<'Tabs'>
+>;

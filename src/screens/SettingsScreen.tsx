@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { version } from '../../package.json';
+import LogoMark from '../assets/logo-mark.svg';
+import { AppText } from '../components/common/AppText';
+import { Row } from '../components/common/Layout';
+import { ListCard } from '../components/common/ListCard';
+import { ListRow } from '../components/common/ListRow';
+import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { Section } from '../components/common/Section';
+import { StackHeader } from '../components/common/StackHeader';
+import { SignOutSheet } from '../components/profile/SignOutSheet';
+import { useCurrentUser } from '../contexts/CurrentUserContext';
+
+export function SettingsScreen(): ReactElement {
+  const user = useCurrentUser();
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  return (
+    <Screen>
+      <StackHeader title="Settings" />
+      <ScrollContent>
+        <Section title="Account">
+          <ListCard>
+            <ListRow
+              icon="log-out-outline"
+              tone="muted"
+              title="Sign out"
+              description={user.email}
+              onPress={() => setIsSignOutVisible(true)}
+            />
+          </ListCard>
+        </Section>
+        <Row gap="xs" justify="center">
+          <LogoMark width={26} height={26} />
+          <AppText variant="footnote" color="textSecondary">
+            Tadasa {version}
+          </AppText>
+        </Row>
+      </ScrollContent>
+      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+    </Screen>
+  );
+}

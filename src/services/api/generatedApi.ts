@@ -1,0 +1,1470 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'Me',
+  'Classes',
+  'Teachers',
+  'Notifications',
+  'Conversations',
+  'Messages',
+  'Categories',
+  'Bookings',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>({
+        query: () => ({ url: `/socket.io/` }),
+        providesTags: [],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Me'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Me', 'Classes', 'Teachers'],
+      }),
+      updateTeacherProfile: build.mutation<
+        UpdateTeacherProfileApiResponse,
+        UpdateTeacherProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/teacher-profile`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Me', 'Classes', 'Teachers'],
+      }),
+      uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+        }),
+        providesTags: [],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Notifications'],
+      }),
+      getUnreadNotificationCount: build.query<
+        GetUnreadNotificationCountApiResponse,
+        GetUnreadNotificationCountApiArg
+      >({
+        query: () => ({ url: `/me/notifications/unread-count` }),
+        providesTags: ['Notifications'],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/me/notifications/read`, method: 'POST' }),
+        invalidatesTags: ['Notifications'],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Notifications'],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notification-settings` }),
+        providesTags: [],
+      }),
+      updateNotificationSettings: build.mutation<
+        UpdateNotificationSettingsApiResponse,
+        UpdateNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-settings`,
+          method: 'PATCH',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      registerDeviceToken: build.mutation<
+        RegisterDeviceTokenApiResponse,
+        RegisterDeviceTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/device-token`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Conversations'],
+      }),
+      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Conversations'],
+      }),
+      getUnreadMessageCount: build.query<
+        GetUnreadMessageCountApiResponse,
+        GetUnreadMessageCountApiArg
+      >({
+        query: () => ({ url: `/me/conversations/unread-count` }),
+        providesTags: ['Conversations'],
+      }),
+      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ['Conversations'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Messages'],
+      }),
+      markMessagesRead: build.mutation<MarkMessagesReadApiResponse, MarkMessagesReadApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Conversations', 'Notifications'],
+      }),
+      searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+        query: (queryArg) => ({
+          url: `/places`,
+          params: {
+            searchText: queryArg.searchText,
+          },
+        }),
+        providesTags: [],
+      }),
+      getNearestPlace: build.query<GetNearestPlaceApiResponse, GetNearestPlaceApiArg>({
+        query: (queryArg) => ({
+          url: `/places/nearest`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: [],
+      }),
+      getTimeZone: build.query<GetTimeZoneApiResponse, GetTimeZoneApiArg>({
+        query: (queryArg) => ({
+          url: `/time-zone`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: [],
+      }),
+      listClasses: build.query<ListClassesApiResponse, ListClassesApiArg>({
+        query: (queryArg) => ({
+          url: `/classes`,
+          params: {
+            searchText: queryArg.searchText,
+            categoryIds: queryArg.categoryIds,
+            format: queryArg.format,
+            startsAfter: queryArg.startsAfter,
+            startsBefore: queryArg.startsBefore,
+            currency: queryArg.currency,
+            minPriceMinor: queryArg.minPriceMinor,
+            maxPriceMinor: queryArg.maxPriceMinor,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            radiusKm: queryArg.radiusKm,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Classes'],
+      }),
+      createClass: build.mutation<CreateClassApiResponse, CreateClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes`,
+          method: 'POST',
+          body: queryArg.newClass,
+        }),
+        invalidatesTags: ['Classes'],
+      }),
+      getMapMarkers: build.query<GetMapMarkersApiResponse, GetMapMarkersApiArg>({
+        query: (queryArg) => ({
+          url: `/map/markers`,
+          params: {
+            searchText: queryArg.searchText,
+            categoryIds: queryArg.categoryIds,
+            format: queryArg.format,
+            startsAfter: queryArg.startsAfter,
+            startsBefore: queryArg.startsBefore,
+            currency: queryArg.currency,
+            minPriceMinor: queryArg.minPriceMinor,
+            maxPriceMinor: queryArg.maxPriceMinor,
+            south: queryArg.south,
+            west: queryArg.west,
+            north: queryArg.north,
+            east: queryArg.east,
+          },
+        }),
+        providesTags: ['Classes'],
+      }),
+      listMapClasses: build.query<ListMapClassesApiResponse, ListMapClassesApiArg>({
+        query: (queryArg) => ({
+          url: `/map/classes`,
+          params: {
+            searchText: queryArg.searchText,
+            categoryIds: queryArg.categoryIds,
+            format: queryArg.format,
+            startsAfter: queryArg.startsAfter,
+            startsBefore: queryArg.startsBefore,
+            currency: queryArg.currency,
+            minPriceMinor: queryArg.minPriceMinor,
+            maxPriceMinor: queryArg.maxPriceMinor,
+            south: queryArg.south,
+            west: queryArg.west,
+            north: queryArg.north,
+            east: queryArg.east,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Classes'],
+      }),
+      getTeacher: build.query<GetTeacherApiResponse, GetTeacherApiArg>({
+        query: (queryArg) => ({
+          url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}`,
+        }),
+        providesTags: ['Teachers', 'Classes'],
+      }),
+      listTeacherClasses: build.query<ListTeacherClassesApiResponse, ListTeacherClassesApiArg>({
+        query: (queryArg) => ({
+          url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}/classes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Classes'],
+      }),
+      listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
+        query: () => ({ url: `/categories` }),
+        providesTags: ['Categories'],
+      }),
+      createCategory: build.mutation<CreateCategoryApiResponse, CreateCategoryApiArg>({
+        query: (queryArg) => ({
+          url: `/categories`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Categories'],
+      }),
+      getClass: build.query<GetClassApiResponse, GetClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
+        }),
+        providesTags: ['Classes'],
+      }),
+      updateClass: build.mutation<UpdateClassApiResponse, UpdateClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
+          method: 'PATCH',
+          body: queryArg.classChanges,
+        }),
+        invalidatesTags: ['Classes', 'Teachers'],
+      }),
+      deleteClass: build.mutation<DeleteClassApiResponse, DeleteClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Classes'],
+      }),
+      publishClass: build.mutation<PublishClassApiResponse, PublishClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/publish`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Classes', 'Teachers'],
+      }),
+      listMyClasses: build.query<ListMyClassesApiResponse, ListMyClassesApiArg>({
+        query: (queryArg) => ({
+          url: `/me/classes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            tab: queryArg.tab,
+          },
+        }),
+        providesTags: ['Classes'],
+      }),
+      getMyClassCounts: build.query<GetMyClassCountsApiResponse, GetMyClassCountsApiArg>({
+        query: () => ({ url: `/me/class-counts` }),
+        providesTags: ['Classes'],
+      }),
+      createBooking: build.mutation<CreateBookingApiResponse, CreateBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/bookings`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Bookings', 'Classes'],
+      }),
+      listEnrollments: build.query<ListEnrollmentsApiResponse, ListEnrollmentsApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Bookings'],
+      }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
+        }),
+        providesTags: ['Bookings'],
+      }),
+      listMyBookings: build.query<ListMyBookingsApiResponse, ListMyBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ['Bookings'],
+      }),
+      cancelBooking: build.mutation<CancelBookingApiResponse, CancelBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Bookings', 'Classes'],
+      }),
+      markCashReceived: build.mutation<MarkCashReceivedApiResponse, MarkCashReceivedApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cash-received`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
+      recordAttendance: build.mutation<RecordAttendanceApiResponse, RecordAttendanceApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/attendance`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
+      removeEnrollment: build.mutation<RemoveEnrollmentApiResponse, RemoveEnrollmentApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/remove`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Bookings', 'Classes'],
+      }),
+      cancelClass: build.mutation<CancelClassApiResponse, CancelClassApiArg>({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/cancel`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Bookings', 'Classes', 'Teachers'],
+      }),
+      openCheckout: build.mutation<OpenCheckoutApiResponse, OpenCheckoutApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/checkout`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Bookings', 'Classes'],
+      }),
+      markRefundReturned: build.mutation<MarkRefundReturnedApiResponse, MarkRefundReturnedApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/refund-returned`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Bookings'],
+      }),
+      getCheckoutReturnPage: build.query<
+        GetCheckoutReturnPageApiResponse,
+        GetCheckoutReturnPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/return`,
+        }),
+        providesTags: [],
+      }),
+      getPayouts: build.query<GetPayoutsApiResponse, GetPayoutsApiArg>({
+        query: () => ({ url: `/me/payouts` }),
+        providesTags: ['Me'],
+      }),
+      refreshPayouts: build.mutation<RefreshPayoutsApiResponse, RefreshPayoutsApiArg>({
+        query: () => ({ url: `/me/payouts/refresh`, method: 'POST' }),
+        invalidatesTags: ['Me', 'Classes'],
+      }),
+      createStripeOnboardingLink: build.mutation<
+        CreateStripeOnboardingLinkApiResponse,
+        CreateStripeOnboardingLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/stripe-onboarding`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Me'],
+      }),
+      getOnboardingReturnPage: build.query<
+        GetOnboardingReturnPageApiResponse,
+        GetOnboardingReturnPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stripe-onboarding/${encodeURIComponent(String(queryArg.accountId))}/return`,
+        }),
+        providesTags: [],
+      }),
+      getOnboardingExpiredPage: build.query<
+        GetOnboardingExpiredPageApiResponse,
+        GetOnboardingExpiredPageApiArg
+      >({
+        query: () => ({ url: `/stripe-onboarding/expired` }),
+        providesTags: [],
+      }),
+      receiveStripeWebhook: build.mutation<
+        ReceiveStripeWebhookApiResponse,
+        ReceiveStripeWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/stripe`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      receivePaypalWebhook: build.mutation<
+        ReceivePaypalWebhookApiResponse,
+        ReceivePaypalWebhookApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/paypal`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ConnectSocketApiResponse = unknown;
+export type ConnectSocketApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type VerifySignInCodeApiResponse = /** status 200 Success */ SignInResult;
+export type VerifySignInCodeApiArg = {
+  body: {
+    email: string;
+    code: string;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetMeApiResponse = /** status 200 Success */ User;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Success */ User;
+export type UpdateMeApiArg = {
+  body: {
+    displayName?: string;
+    photoId?: string | null;
+    bio?: string;
+    homeCity?: string | null;
+    homeLat?: number | null;
+    homeLng?: number | null;
+    isTeacher?: boolean;
+    socialLinks?: {
+      platform: 'instagram' | 'facebook' | 'youtube' | 'tiktok' | 'website';
+      url: string;
+    }[];
+  };
+};
+export type UpdateTeacherProfileApiResponse = /** status 200 Success */ TeacherProfile;
+export type UpdateTeacherProfileApiArg = {
+  body: {
+    styles?: string[];
+    yearsExperience?: number;
+    paypalEmail?: string | null;
+    acceptsCash?: boolean;
+  };
+};
+export type UploadPhotoApiResponse = /** status 201 Success */ Photo;
+export type UploadPhotoApiArg = {
+  body: {
+    photo: Blob;
+  };
+};
+export type GetPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetPhotoApiArg = {
+  photoId: string;
+};
+export type ListNotificationsApiResponse = /** status 200 Success */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetUnreadNotificationCountApiResponse = /** status 200 Success */ UnreadCount;
+export type GetUnreadNotificationCountApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type GetNotificationSettingsApiResponse = /** status 200 Success */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse = /** status 200 Success */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  body: {
+    bookings?: boolean;
+    payments?: boolean;
+    messages?: boolean;
+    reminders?: boolean;
+  };
+};
+export type RegisterDeviceTokenApiResponse = unknown;
+export type RegisterDeviceTokenApiArg = {
+  body: {
+    /** Printable ASCII */
+    token: string;
+    platform: 'ios' | 'android';
+  };
+};
+export type OpenConversationApiResponse = /** status 200 Success */ Conversation;
+export type OpenConversationApiArg = {
+  body: {
+    otherMemberId: string;
+    /** A class that one of the two members teaches */
+    classId?: string;
+  };
+};
+export type ListConversationsApiResponse = /** status 200 Success */ ConversationPage;
+export type ListConversationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetUnreadMessageCountApiResponse = /** status 200 Success */ UnreadCount;
+export type GetUnreadMessageCountApiArg = void;
+export type GetConversationApiResponse = /** status 200 Success */ Conversation;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Success */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type MarkMessagesReadApiResponse = unknown;
+export type MarkMessagesReadApiArg = {
+  conversationId: string;
+  body: {
+    sequenceNumber: number;
+  };
+};
+export type SearchPlacesApiResponse = /** status 200 Success */ PlaceList;
+export type SearchPlacesApiArg = {
+  searchText: string;
+};
+export type GetNearestPlaceApiResponse = /** status 200 Success */ NearestPlace;
+export type GetNearestPlaceApiArg = {
+  lat: number;
+  lng: number;
+};
+export type GetTimeZoneApiResponse = /** status 200 Success */ PointTimeZone;
+export type GetTimeZoneApiArg = {
+  lat: number;
+  lng: number;
+};
+export type ListClassesApiResponse = /** status 200 Success */ ClassPage;
+export type ListClassesApiArg = {
+  searchText?: string;
+  categoryIds?: string[];
+  format?: 'in_person' | 'online' | 'retreat';
+  startsAfter?: string;
+  startsBefore?: string;
+  currency?: string;
+  minPriceMinor?: number;
+  maxPriceMinor?: number;
+  lat?: number;
+  lng?: number;
+  radiusKm?: number;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateClassApiResponse = /** status 201 Success */ ClassDetail;
+export type CreateClassApiArg = {
+  newClass: NewClass;
+};
+export type GetMapMarkersApiResponse = /** status 200 Success */ MapMarkers;
+export type GetMapMarkersApiArg = {
+  searchText?: string;
+  categoryIds?: string[];
+  format?: 'in_person' | 'online' | 'retreat';
+  startsAfter?: string;
+  startsBefore?: string;
+  currency?: string;
+  minPriceMinor?: number;
+  maxPriceMinor?: number;
+  south: number;
+  /** Greater than east when the area crosses the antimeridian */
+  west: number;
+  north: number;
+  east: number;
+};
+export type ListMapClassesApiResponse = /** status 200 Success */ ClassPage;
+export type ListMapClassesApiArg = {
+  searchText?: string;
+  categoryIds?: string[];
+  format?: 'in_person' | 'online' | 'retreat';
+  startsAfter?: string;
+  startsBefore?: string;
+  currency?: string;
+  minPriceMinor?: number;
+  maxPriceMinor?: number;
+  south: number;
+  /** Greater than east when the area crosses the antimeridian */
+  west: number;
+  north: number;
+  east: number;
+  cursor?: string;
+  limit?: number;
+};
+export type GetTeacherApiResponse = /** status 200 Success */ Teacher;
+export type GetTeacherApiArg = {
+  teacherId: string;
+};
+export type ListTeacherClassesApiResponse = /** status 200 Success */ ClassPage;
+export type ListTeacherClassesApiArg = {
+  teacherId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListCategoriesApiResponse = /** status 200 Success */ CategoryList;
+export type ListCategoriesApiArg = void;
+export type CreateCategoryApiResponse = /** status 201 Success */ Category;
+export type CreateCategoryApiArg = {
+  body: {
+    name: string;
+  };
+};
+export type GetClassApiResponse = /** status 200 Success */ ClassDetail;
+export type GetClassApiArg = {
+  classId: string;
+};
+export type UpdateClassApiResponse = /** status 200 Success */ ClassDetail;
+export type UpdateClassApiArg = {
+  classId: string;
+  classChanges: ClassChanges;
+};
+export type DeleteClassApiResponse = unknown;
+export type DeleteClassApiArg = {
+  classId: string;
+};
+export type PublishClassApiResponse = /** status 200 Success */ ClassDetail;
+export type PublishClassApiArg = {
+  classId: string;
+};
+export type ListMyClassesApiResponse = /** status 200 Success */ ClassPage;
+export type ListMyClassesApiArg = {
+  cursor?: string;
+  limit?: number;
+  tab: 'draft' | 'published' | 'past';
+};
+export type GetMyClassCountsApiResponse = /** status 200 Success */ ClassCounts;
+export type GetMyClassCountsApiArg = void;
+export type CreateBookingApiResponse = /** status 201 Success */ Booking;
+export type CreateBookingApiArg = {
+  classId: string;
+  body: {
+    /** Ignored for a free class */
+    paymentMethod?: PaymentMethod | null;
+    /** The price that the student saw */
+    expectedPriceMinor?: number;
+    expectedCurrency?: string;
+  };
+};
+export type ListEnrollmentsApiResponse = /** status 200 Success */ EnrollmentPage;
+export type ListEnrollmentsApiArg = {
+  classId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetBookingApiResponse = /** status 200 Success */ Booking;
+export type GetBookingApiArg = {
+  bookingId: string;
+};
+export type ListMyBookingsApiResponse = /** status 200 Success */ BookingPage;
+export type ListMyBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+  period?: 'upcoming' | 'past';
+};
+export type CancelBookingApiResponse = /** status 200 Success */ Booking;
+export type CancelBookingApiArg = {
+  bookingId: string;
+};
+export type MarkCashReceivedApiResponse = /** status 200 Success */ Enrollment;
+export type MarkCashReceivedApiArg = {
+  bookingId: string;
+};
+export type RecordAttendanceApiResponse = /** status 200 Success */ Enrollment;
+export type RecordAttendanceApiArg = {
+  bookingId: string;
+  body: {
+    /** confirmed clears the record */
+    status: 'attended' | 'no_show' | 'confirmed';
+  };
+};
+export type RemoveEnrollmentApiResponse = /** status 200 Success */ Enrollment;
+export type RemoveEnrollmentApiArg = {
+  bookingId: string;
+  body: {
+    reason: string;
+  };
+};
+export type CancelClassApiResponse = /** status 200 Success */ ClassDetail;
+export type CancelClassApiArg = {
+  classId: string;
+  body: {
+    reason: string;
+  };
+};
+export type OpenCheckoutApiResponse = /** status 200 Success */ Checkout;
+export type OpenCheckoutApiArg = {
+  bookingId: string;
+  body: {
+    /** Replaces the booking's method */
+    paymentMethod?: PaymentMethod;
+  };
+};
+export type MarkRefundReturnedApiResponse = /** status 200 Success */ Enrollment;
+export type MarkRefundReturnedApiArg = {
+  bookingId: string;
+};
+export type GetCheckoutReturnPageApiResponse = /** status 200 Success */ string;
+export type GetCheckoutReturnPageApiArg = {
+  paymentId: string;
+};
+export type GetPayoutsApiResponse = /** status 200 Success */ Payouts;
+export type GetPayoutsApiArg = void;
+export type RefreshPayoutsApiResponse = /** status 200 Success */ Payouts;
+export type RefreshPayoutsApiArg = void;
+export type CreateStripeOnboardingLinkApiResponse = /** status 200 Success */ OnboardingLink;
+export type CreateStripeOnboardingLinkApiArg = {
+  body: {
+    /** Required the first time. Another country restarts an incomplete onboarding */
+    country?: string;
+  };
+};
+export type GetOnboardingReturnPageApiResponse = /** status 200 Success */ string;
+export type GetOnboardingReturnPageApiArg = {
+  accountId: string;
+};
+export type GetOnboardingExpiredPageApiResponse = /** status 200 Success */ string;
+export type GetOnboardingExpiredPageApiArg = void;
+export type ReceiveStripeWebhookApiResponse = unknown;
+export type ReceiveStripeWebhookApiArg = {
+  body: Blob;
+};
+export type ReceivePaypalWebhookApiResponse = unknown;
+export type ReceivePaypalWebhookApiArg = {
+  body: Blob;
+};
+export type OutgoingMessage = {
+  tempId: string;
+  conversationId: string;
+  body: string;
+};
+export type MessageAcknowledgement = {
+  id: string;
+  sentAt: string;
+};
+export type ErrorCode =
+  | 'validation_failed'
+  | 'malformed_request'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_found'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'code_invalid'
+  | 'mail_unavailable'
+  | 'photo_invalid'
+  | 'photo_too_large'
+  | 'teacher_required'
+  | 'class_not_draft'
+  | 'class_cancelled'
+  | 'class_ended'
+  | 'own_class'
+  | 'class_started'
+  | 'class_full'
+  | 'already_booked'
+  | 'price_changed'
+  | 'payment_method_unavailable'
+  | 'cancellation_deadline_passed'
+  | 'attendance_not_open'
+  | 'booking_state_conflict'
+  | 'booking_expired'
+  | 'payment_failed'
+  | 'provider_unavailable'
+  | 'webhook_signature_invalid';
+export type FieldErrorCode =
+  | 'required'
+  | 'invalid'
+  | 'too_short'
+  | 'too_long'
+  | 'too_small'
+  | 'too_large'
+  | 'invalid_email'
+  | 'invalid_link'
+  | 'wrong_platform'
+  | 'has_upcoming_classes'
+  | 'in_past'
+  | 'location_required'
+  | 'https_required'
+  | 'price_locked'
+  | 'below_enrolled_count'
+  | 'within_cancellation_cutoff'
+  | 'payment_method_required'
+  | 'card_not_set_up'
+  | 'paypal_not_set_up'
+  | 'cash_not_set_up'
+  | 'card_currency_unsupported'
+  | 'paypal_currency_unsupported'
+  | 'card_amount_unsupported'
+  | 'paypal_amount_unsupported'
+  | 'country_unsupported';
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  fieldErrors?: {
+    [key: string]: FieldErrorCode;
+  };
+};
+export type Message = {
+  id: string;
+  conversationId: string;
+  /** Rises by one with each message of the conversation */
+  sequenceNumber: number;
+  senderId: string;
+  tempId: string;
+  body: string;
+  sentAt: string;
+  readAt: string | null;
+};
+export type ReadReceipt = {
+  conversationId: string;
+  readerId: string;
+  /** The reader has read every message up to this one */
+  sequenceNumber: number;
+  readAt: string;
+};
+export type NotificationType =
+  | 'booking_new'
+  | 'booking_cancelled'
+  | 'class_changed'
+  | 'class_cancelled'
+  | 'payment_received'
+  | 'payment_failed'
+  | 'refund_required'
+  | 'message'
+  | 'reminder';
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  /** A path on this server */
+  photoUrl: string | null;
+};
+export type NotificationClass = {
+  id: string;
+  title: string;
+  teacher: UserSummary;
+  startsAt: string;
+  timeZone: string;
+};
+export type PaymentMethod = 'card' | 'paypal' | 'cash';
+export type NotificationBooking = {
+  id: string;
+  student: UserSummary;
+  paymentMethod: PaymentMethod | null;
+  refundStatus: ('refund_pending' | 'manual_refund_required' | 'refunded') | null;
+  cancelReason: string | null;
+  amountMinor: number;
+  currency: string;
+};
+export type Notification = {
+  id: string;
+  userId: string;
+  type: NotificationType;
+  /** The conversation for message; the class for class_changed, class_cancelled and reminder; otherwise the booking */
+  refId: string;
+  read: boolean;
+  createdAt: string;
+  details: {
+    cancellationCause?: 'student' | 'teacher' | 'payment_expired' | 'late_payment' | 'refund';
+    changes?: ('time' | 'location' | 'meeting_link' | 'other')[];
+    hoursBeforeStart?: number;
+  };
+  class: NotificationClass | null;
+  booking: NotificationBooking | null;
+  message: {
+    sender: UserSummary;
+    body: string;
+  } | null;
+};
+export type SignInResult = {
+  token: string;
+  isNew: boolean;
+};
+export type SocialLink = {
+  platform: 'instagram' | 'facebook' | 'youtube' | 'tiktok' | 'website';
+  url: string;
+};
+export type TeacherProfile = {
+  userId: string;
+  styles: string[];
+  yearsExperience: number;
+  stripeAccountId: string | null;
+  stripeReady: boolean;
+  paypalEmail: string | null;
+  acceptsCash: boolean;
+};
+export type User = {
+  id: string;
+  displayName: string;
+  /** A path on this server */
+  photoUrl: string | null;
+  email: string;
+  photoId: string | null;
+  bio: string;
+  homeCity: string | null;
+  homeLat: number | null;
+  homeLng: number | null;
+  isTeacher: boolean;
+  isProfileComplete: boolean;
+  socialLinks: SocialLink[];
+  teacherProfile: TeacherProfile;
+  createdAt: string;
+};
+export type Photo = {
+  id: string;
+  /** A path on this server */
+  url: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type NotificationSettings = {
+  bookings: boolean;
+  payments: boolean;
+  messages: boolean;
+  reminders: boolean;
+};
+export type ClassSummary = {
+  id: string;
+  teacherId: string;
+  teacher: UserSummary;
+  title: string;
+  categoryId: string;
+  categoryName: string;
+  coverPhotoUrl: string | null;
+  format: 'in_person' | 'online' | 'retreat';
+  startsAt: string;
+  timeZone: string;
+  durationMin: number;
+  capacity: number;
+  enrolledCount: number;
+  priceMinor: number;
+  currency: string;
+  address: string | null;
+  city: string | null;
+  lat: number | null;
+  lng: number | null;
+  status: 'draft' | 'published' | 'cancelled' | 'completed';
+};
+export type Conversation = {
+  id: string;
+  memberIds: string[];
+  otherMember: UserSummary;
+  /** Null when the other member does not teach */
+  otherMemberTeacherProfile: {
+    homeCity: string | null;
+  } | null;
+  classId: string | null;
+  class: ClassSummary | null;
+  lastMessageAt: string | null;
+  lastMessage: {
+    senderId: string;
+    body: string;
+  } | null;
+  unreadCount: number;
+};
+export type ConversationPage = {
+  items: Conversation[];
+  nextCursor: string | null;
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type Place = {
+  /** The GeoNames id */
+  placeId: string;
+  name: string;
+  /** The town, its region and its country */
+  label: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type PlaceList = {
+  items: Place[];
+};
+export type NearestPlace = {
+  place: Place | null;
+};
+export type PointTimeZone = {
+  timeZone: string;
+};
+export type ClassPage = {
+  items: ClassSummary[];
+  nextCursor: string | null;
+};
+export type BookingRefusal =
+  | 'own_class'
+  | 'class_cancelled'
+  | 'already_booked'
+  | 'class_ended'
+  | 'class_started'
+  | 'class_full'
+  | 'payment_method_unavailable';
+export type BookingStatus = 'pending_payment' | 'confirmed' | 'cancelled' | 'attended' | 'no_show';
+export type PaymentStatus =
+  | 'unpaid'
+  | 'pay_at_class'
+  | 'paid'
+  | 'failed'
+  | 'refund_pending'
+  | 'manual_refund_required'
+  | 'refunded';
+export type BookingSummary = {
+  id: string;
+  status: BookingStatus;
+  /** Null for a free class */
+  paymentMethod: PaymentMethod | null;
+  paymentStatus: PaymentStatus;
+  createdAt: string;
+  /** Set while status is pending_payment */
+  paymentDeadline: string | null;
+  /** Whether the student can cancel now */
+  canCancel: boolean;
+};
+export type ClassDetail = {
+  id: string;
+  teacherId: string;
+  teacher: UserSummary;
+  title: string;
+  categoryId: string;
+  categoryName: string;
+  coverPhotoUrl: string | null;
+  format: 'in_person' | 'online' | 'retreat';
+  startsAt: string;
+  timeZone: string;
+  durationMin: number;
+  capacity: number;
+  enrolledCount: number;
+  priceMinor: number;
+  currency: string;
+  address: string | null;
+  city: string | null;
+  lat: number | null;
+  lng: number | null;
+  status: 'draft' | 'published' | 'cancelled' | 'completed';
+  description: string;
+  coverPhotoId: string | null;
+  placeId: string | null;
+  /** For the teacher and confirmed students only */
+  meetingUrl: string | null;
+  teacherYearsExperience: number;
+  /** The methods that the teacher selected */
+  paymentMethods: PaymentMethod[];
+  /** The selected methods that work now. Empty for a free class */
+  availablePaymentMethods: PaymentMethod[];
+  /** The caller's last method if it is available, else the first available one */
+  defaultPaymentMethod: PaymentMethod | null;
+  cancelReason: string | null;
+  cancellationDeadline: string;
+  isPastCancellationDeadline: boolean;
+  isPriceLocked: boolean;
+  canEdit: boolean;
+  /** Whether the caller can cancel the whole class */
+  canCancel: boolean;
+  canBook: boolean;
+  /** Null when canBook is true */
+  bookingRefusal: BookingRefusal | null;
+  /** The caller's active booking */
+  myBooking: BookingSummary | null;
+  revision: number;
+  updatedAt: string;
+};
+export type NewClass = {
+  title: string;
+  description?: string;
+  categoryId: string;
+  coverPhotoId?: string | null;
+  format: 'in_person' | 'online' | 'retreat';
+  startsAt: string;
+  timeZone: string;
+  durationMin: number;
+  capacity: number;
+  priceMinor: number;
+  currency: string;
+  paymentMethods?: PaymentMethod[];
+  address?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  placeId?: string | null;
+  meetingUrl?: string | null;
+};
+export type Bounds = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+};
+export type MapPin = {
+  lat: number;
+  lng: number;
+  classCount: number;
+  bounds: Bounds;
+  priceMinor: number;
+  currency: string;
+};
+export type MapCluster = {
+  lat: number;
+  lng: number;
+  classCount: number;
+  bounds: Bounds;
+};
+export type MapMarkers = {
+  pins: MapPin[];
+  clusters: MapCluster[];
+  /** The number of classes in pins and clusters */
+  totalCount: number;
+  /** The markers cover only the soonest matches */
+  isPartial: boolean;
+};
+export type Teacher = {
+  id: string;
+  displayName: string;
+  /** A path on this server */
+  photoUrl: string | null;
+  bio: string;
+  homeCity: string | null;
+  socialLinks: SocialLink[];
+  styles: string[];
+  yearsExperience: number;
+  upcomingClassCount: number;
+  /** Completed classes */
+  classesTaughtCount: number;
+  /** Their distinct confirmed or attended students */
+  studentsServedCount: number;
+};
+export type Category = {
+  id: string;
+  name: string;
+  isGlobal: boolean;
+};
+export type CategoryList = {
+  items: Category[];
+};
+export type ClassChanges = {
+  title?: string;
+  description?: string;
+  categoryId?: string;
+  coverPhotoId?: string | null;
+  format?: 'in_person' | 'online' | 'retreat';
+  startsAt?: string;
+  timeZone?: string;
+  durationMin?: number;
+  capacity?: number;
+  priceMinor?: number;
+  currency?: string;
+  paymentMethods?: PaymentMethod[];
+  address?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  placeId?: string | null;
+  meetingUrl?: string | null;
+};
+export type ClassCounts = {
+  draft: number;
+  published: number;
+  past: number;
+};
+export type CancellationCause =
+  'student' | 'teacher' | 'class_cancelled' | 'expired' | 'payment_failed' | 'refunded';
+export type Booking = {
+  id: string;
+  status: BookingStatus;
+  /** Null for a free class */
+  paymentMethod: PaymentMethod | null;
+  paymentStatus: PaymentStatus;
+  createdAt: string;
+  classId: string;
+  studentId: string;
+  amountMinor: number;
+  currency: string;
+  refundedAmountMinor: number;
+  /** What the teacher owes the student outside the app */
+  refundDueMinor: number;
+  cancellationCause: CancellationCause | null;
+  /** The teacher's words */
+  cancelReason: string | null;
+  /** Set while status is pending_payment */
+  paymentDeadline: string | null;
+  /** Whether the student can cancel now */
+  canCancel: boolean;
+  class: ClassSummary;
+  classRevision: number;
+  /** Set once the booking is confirmed */
+  meetingUrl: string | null;
+  cancellationDeadline: string;
+};
+export type Enrollment = {
+  id: string;
+  status: BookingStatus;
+  /** Null for a free class */
+  paymentMethod: PaymentMethod | null;
+  paymentStatus: PaymentStatus;
+  createdAt: string;
+  classId: string;
+  studentId: string;
+  amountMinor: number;
+  currency: string;
+  refundedAmountMinor: number;
+  /** What the teacher owes the student outside the app */
+  refundDueMinor: number;
+  cancellationCause: CancellationCause | null;
+  /** The teacher's words */
+  cancelReason: string | null;
+  student: UserSummary;
+  canMarkCashReceived: boolean;
+  canMarkRefundReturned: boolean;
+  canRecordAttendance: boolean;
+  canRemove: boolean;
+};
+export type EnrollmentTotals = {
+  enrolledCount: number;
+  receivedMinor: number;
+  stillToPayMinor: number;
+};
+export type EnrollmentPage = {
+  items: Enrollment[];
+  nextCursor: string | null;
+  totals: EnrollmentTotals;
+};
+export type BookingPage = {
+  items: Booking[];
+  nextCursor: string | null;
+};
+export type Checkout = {
+  /** Null when the booking is no longer pending_payment */
+  url: string | null;
+  booking: Booking;
+};
+export type Payouts = {
+  /** The methods that this server supports */
+  offeredMethods: PaymentMethod[];
+  /** The offered ones that the caller set up */
+  readyMethods: PaymentMethod[];
+  stripeStatus: 'not_started' | 'incomplete' | 'ready';
+  /** The country of the caller's Stripe account */
+  stripeCountry: string | null;
+  stripeCountries: {
+    code: string;
+    name: string;
+  }[];
+};
+export type OnboardingLink = {
+  /** Works once, for a few minutes */
+  url: string;
+};
+export const {
+  useConnectSocketQuery,
+  useLazyConnectSocketQuery,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useSignOutMutation,
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useUpdateMeMutation,
+  useUpdateTeacherProfileMutation,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadNotificationCountQuery,
+  useLazyGetUnreadNotificationCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+  useRegisterDeviceTokenMutation,
+  useOpenConversationMutation,
+  useListConversationsQuery,
+  useLazyListConversationsQuery,
+  useGetUnreadMessageCountQuery,
+  useLazyGetUnreadMessageCountQuery,
+  useGetConversationQuery,
+  useLazyGetConversationQuery,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useMarkMessagesReadMutation,
+  useSearchPlacesQuery,
+  useLazySearchPlacesQuery,
+  useGetNearestPlaceQuery,
+  useLazyGetNearestPlaceQuery,
+  useGetTimeZoneQuery,
+  useLazyGetTimeZoneQuery,
+  useListClassesQuery,
+  useLazyListClassesQuery,
+  useCreateClassMutation,
+  useGetMapMarkersQuery,
+  useLazyGetMapMarkersQuery,
+  useListMapClassesQuery,
+  useLazyListMapClassesQuery,
+  useGetTeacherQuery,
+  useLazyGetTeacherQuery,
+  useListTeacherClassesQuery,
+  useLazyListTeacherClassesQuery,
+  useListCategoriesQuery,
+  useLazyListCategoriesQuery,
+  useCreateCategoryMutation,
+  useGetClassQuery,
+  useLazyGetClassQuery,
+  useUpdateClassMutation,
+  useDeleteClassMutation,
+  usePublishClassMutation,
+  useListMyClassesQuery,
+  useLazyListMyClassesQuery,
+  useGetMyClassCountsQuery,
+  useLazyGetMyClassCountsQuery,
+  useCreateBookingMutation,
+  useListEnrollmentsQuery,
+  useLazyListEnrollmentsQuery,
+  useGetBookingQuery,
+  useLazyGetBookingQuery,
+  useListMyBookingsQuery,
+  useLazyListMyBookingsQuery,
+  useCancelBookingMutation,
+  useMarkCashReceivedMutation,
+  useRecordAttendanceMutation,
+  useRemoveEnrollmentMutation,
+  useCancelClassMutation,
+  useOpenCheckoutMutation,
+  useMarkRefundReturnedMutation,
+  useGetCheckoutReturnPageQuery,
+  useLazyGetCheckoutReturnPageQuery,
+  useGetPayoutsQuery,
+  useLazyGetPayoutsQuery,
+  useRefreshPayoutsMutation,
+  useCreateStripeOnboardingLinkMutation,
+  useGetOnboardingReturnPageQuery,
+  useLazyGetOnboardingReturnPageQuery,
+  useGetOnboardingExpiredPageQuery,
+  useLazyGetOnboardingExpiredPageQuery,
+  useReceiveStripeWebhookMutation,
+  useReceivePaypalWebhookMutation,
+} = injectedRtkApi;

@@ -1,0 +1,24 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from '../services/api/generatedApi';
+import { ownerIdSlice } from './ownerIdSlice';
+import { sessionSlice, signedOut } from './sessionSlice';
+
+const combinedReducer = combineSlices(api, sessionSlice, ownerIdSlice);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** The slices that survive a restart. */
+export const PERSISTED_KEYS: (keyof RootState)[] = ['ownerId'];
+
+/** An expired session keeps the user's slices, in case the same user signs in again. */
+function isOwnerChange(state: RootState, action: UnknownAction): boolean {
+  if (signedOut.match(action)) return true;
+  return api.endpoints.getMe.matchFulfilled(action) && action.payload.id !== state.ownerId;
+}
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && isOwnerChange(state, action)) {
+    return combinedReducer({ api: state.api, session: state.session }, action);
+  }
+  return combinedReducer(state, action);
+}

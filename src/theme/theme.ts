@@ -1,0 +1,40 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { darkColors, lightColors, type ColorName } from './colors';
+
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Record<ColorName, string>;
+  /** `boxShadow` values. */
+  shadows: { card?: string; floating: string };
+}
+
+const FLOATING_SHADOW = '0 6px 20px #10302A2B';
+
+const lightTheme: Theme = {
+  scheme: 'light',
+  colors: lightColors,
+  shadows: { card: '0 2px 10px #10302A0F', floating: FLOATING_SHADOW },
+};
+
+const darkTheme: Theme = {
+  scheme: 'dark',
+  colors: darkColors,
+  shadows: { floating: FLOATING_SHADOW },
+};
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Builds a style sheet once for each theme, and returns the hook that selects the current one. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(createStyles(lightTheme)),
+    dark: StyleSheet.create(createStyles(darkTheme)),
+  };
+  return function useStyles() {
+    return stylesByScheme[useTheme().scheme];
+  };
+}

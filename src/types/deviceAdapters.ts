@@ -1,0 +1,62 @@
+import type { ComponentType } from 'react';
+import type { MapViewProps } from './map';
+
+type Unsubscribe = () => void;
+
+export interface TokenStorage {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickerResult =
+  | { status: 'picked'; /** Holds the file in its `photo` field. */ formData: FormData }
+  | { status: 'cancelled' | 'denied' | 'failed' };
+
+export interface PhotoPicker {
+  pickPhoto: (source: PhotoSource) => Promise<PhotoPickerResult>;
+}
+
+export interface UrlHandler {
+  /** Rejects when no app can open `url`. */
+  openUrl: (url: string) => Promise<void>;
+  /** The link that launched the app, if any. */
+  getInitialUrl: () => Promise<string | null>;
+  subscribeToUrls: (listener: (url: string) => void) => Unsubscribe;
+}
+
+export interface NetworkStatus {
+  /** Reports the current status, then each change. */
+  subscribeToStatus: (listener: (isOnline: boolean) => void) => Unsubscribe;
+}
+
+export interface DateTimePickerProps {
+  isVisible: boolean;
+  title: string;
+  mode: 'date' | 'time';
+  /** Wall time with no zone: `yyyy-MM-dd` or `HH:mm`. */
+  value: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+}
+
+/** The gradient fills its parent. */
+export interface GradientProps {
+  colors: string[];
+  locations: number[];
+  /** Clockwise degrees; 180 runs from top to bottom. */
+  angle: number;
+}
+
+/** Everything that needs a phone. The preview and the tests pass stand-ins. */
+export interface DeviceAdapters {
+  tokenStorage: TokenStorage;
+  photoPicker: PhotoPicker;
+  urlHandler: UrlHandler;
+  networkStatus: NetworkStatus;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  Gradient: ComponentType<GradientProps>;
+  MapView: ComponentType<MapViewProps>;
+}

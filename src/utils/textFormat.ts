@@ -1,0 +1,38 @@
+import { getDeviceLocale } from './deviceLocale';
+import { getNumberFormatter } from './intlFormatters';
+
+export function formatNumber(value: number): string {
+  return getNumberFormatter(getDeviceLocale()).format(value);
+}
+
+/** "1 spot", "2 spots" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present: "In person · €18". */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The length as the server counts it. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(/\s+/)[0] ?? displayName;
+}
+
+export function getInitials(displayName: string): string {
+  const initials = displayName
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
+}
+
+/** "https://example.com/" gives "example.com". */
+export function formatLink(url: string): string {
+  return url.replace(/^https:\/\/([^/]+)(\/$)?/, '$1');
+}

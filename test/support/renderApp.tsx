@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, configure, render } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { milliseconds, type Duration } from 'date-fns';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../App';
+import { createTestDevice } from './testDevice';
+import { getServerUrl, runControlAction } from './testServer';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  // The server answers whenever it is ready, so updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(globalThis, 'setTimeout');
+  axios.interceptors.request.clear();
+  await AsyncStorage.clear();
+  await runControlAction('reset');
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  // The store of an unmounted app still has timers, such as those that evict its cache.
+  for (const { value: timer } of setTimeout.mock.results) clearTimeout(timer);
+  setTimeout.mockRestore();
+});
+
+/** Holds each matching request of the app until `operation` settles. Returns the undo function. */
+export function delayRequests(isMatch, operation) {
+  const interceptorId = axios.interceptors.request.use(async (config) => {
+    if (isMatch(config)) await operation();
+    return config;
+  });
+  return () => axios.interceptors.request.eject(interceptorId);
+}
+
+/** Fails each matching request of the app as a lost connection does. Returns the undo function. */
+export function failRequests(isMatch, code = AxiosError.ERR_NETWORK) {
+  return delayRequests(isMatch, () => Promise.reject(new AxiosError('Simulated failure', code)));
+}
+
+/** Renders the whole app against the real server, and returns its device. */
+export function renderApp(device = createTestDevice()) {
+  failRequests(() => !device.state.isOnline);
+  render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App apiUrl={getServerUrl()} adapters={device.adapters} />
+    </SafeAreaProvider>,
+  );
+  return device;
+}
+
+/** `linkPath` launches the app from a link, such as `classes/<id>`. */
+export function renderAppAs({ token }, linkPath?: string) {
+  return renderApp(createTestDevice({ token, initialUrl: linkPath && `tadasa://${linkPath}` }));
+}
+
+/** Sets the clocks of the device and the server, and runs the jobs that are then due. */
+export async function setCurrentTime(time: Date) {
+  jest.setSystemTime(time);
+  await runControlAction('set-time', { time });
+  await runControlAction('run-due-jobs');
+}
+
+export function advanceTime(duration: Duration) {
+  return setCurrentTime(new Date(Date.now() + milliseconds(duration)));
+}
