@@ -40,7 +40,8 @@ function groupMatchesByCell(
       (array_agg(price_minor ORDER BY starts_at, class_id))[1] AS "priceMinor",
       (array_agg(currency ORDER BY starts_at, class_id))[1] AS currency
     FROM (${matchesQuery}) AS matches
-    GROUP BY ${buildCellKey(zoomLevel)}`;
+    GROUP BY ${buildCellKey(zoomLevel)}
+    ORDER BY min(starts_at)`;
   return queryRowsUnprepared(database, text, values);
 }
 

@@ -8,6 +8,7 @@ import {
   sumClassCounts,
 } from './map-repository.js';
 import type { Bounds, MapMarkers, MapPin, MapQuery } from './map-schemas.js';
+import { mergeNearbyCells } from './merge-nearby-cells.js';
 import { listAttributeConditions, type ClassSearch } from './search-conditions.js';
 
 const MAX_COLUMN_COUNT = 7;
@@ -25,14 +26,14 @@ const STREET_ZOOM_LEVEL = 16;
 const MIN_CLASS_COUNT_FOR_STORED_CLUSTERS = 500;
 const MAX_CLASS_COUNT_BEYOND_CITY = 500;
 
-function getZoomLevel({ south, west, north, east }: Bounds): number {
+/** About the width of one marker on a phone that shows `bounds`. */
+function getMarkerDegrees({ south, west, north, east }: Bounds): number {
   const lngSpan = west > east ? east - west + 360 : east - west;
-  const minCellDegrees = Math.max(
+  return Math.max(
     lngSpan / MAX_COLUMN_COUNT,
     (north - south) / MAX_ROW_COUNT,
     VENUE_SPAN_DEGREES / 2,
   );
-  return Math.floor(Math.log2(360 / minCellDegrees));
 }
 
 function isUnfiltered(search: ClassSearch): boolean {
@@ -59,23 +60,31 @@ export async function getMapMarkers(database: Database, query: MapQuery): Promis
 
   const filters = { ...query, now: new Date() };
   const search = { ...filters, bounds: query };
-  const zoomLevel = getZoomLevel(query);
+  const markerDegrees = getMarkerDegrees(query);
+  const zoomLevel = Math.floor(Math.log2(360 / markerDegrees));
 
   if (zoomLevel < STREET_ZOOM_LEVEL && isUnfiltered(filters)) {
     const clusters = await listStoredClusters(database, query, zoomLevel);
     const totalCount = sumClassCounts(clusters);
     if (totalCount >= MIN_CLASS_COUNT_FOR_STORED_CLUSTERS) {
-      return { pins: [], clusters, totalCount, isPartial: false };
+      return {
+        pins: [],
+        clusters: mergeNearbyCells(clusters, markerDegrees),
+        totalCount,
+        isPartial: false,
+      };
     }
   }
-  if (zoomLevel >= CITY_ZOOM_LEVEL) {
-    const cells = await listCellsOfAllMatches(database, search, zoomLevel);
-    return { ...convertCellsToMarkers(cells), isPartial: false };
-  }
-  const markers = convertCellsToMarkers(
-    await listCellsOfSoonestMatches(database, search, zoomLevel, MAX_CLASS_COUNT_BEYOND_CITY),
-  );
-  return { ...markers, isPartial: markers.totalCount === MAX_CLASS_COUNT_BEYOND_CITY };
+
+  const isBeyondCity = zoomLevel < CITY_ZOOM_LEVEL;
+  const cells = isBeyondCity
+    ? await listCellsOfSoonestMatches(database, search, zoomLevel, MAX_CLASS_COUNT_BEYOND_CITY)
+    : await listCellsOfAllMatches(database, search, zoomLevel);
+  const markers = convertCellsToMarkers(mergeNearbyCells(cells, markerDegrees));
+  return {
+    ...markers,
+    isPartial: isBeyondCity && markers.totalCount === MAX_CLASS_COUNT_BEYOND_CITY,
+  };
 }
 
 export async function refreshMapClusters(pool: Pool): Promise<void> {

@@ -59,6 +59,14 @@ describe('GET /map/markers', () => {
     expect((await getMarkers(STREET_VIEW)).pins).toMatchObject([{ classCount: 2 }]);
   });
 
+  it('gives points 2 m apart on either side of a cell edge one pin', async () => {
+    for (const lng of [-0.00001, 0.00001]) await insertClassRow(teacher, { lat: 51.478, lng });
+
+    const { pins } = await getMarkers({ south: 51.47, west: -0.005, north: 51.485, east: 0.005 });
+
+    expect(pins).toMatchObject([{ classCount: 2, bounds: { west: -0.00001, east: 0.00001 } }]);
+  });
+
   it('clusters nearby venues in the world view', async () => {
     await insertClassRow(teacher, VENUE);
     await insertClassRow(teacher, NEARBY_VENUE);
