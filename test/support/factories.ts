@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, readSignInCode } from './testServer';
+import { createApiClient, readSignInCode, runControlAction } from './testServer';
 
 /** Returns a signed-in user with a complete profile. `api` sends requests as that user. */
 export async function createTestStudent({
@@ -18,6 +18,12 @@ export async function signInByApi(email: string) {
     code: await readSignInCode(email),
   });
   return { token, api: createApiClient(token) };
+}
+
+/** Adds the demo data, which needs an empty database, and signs in to one of its accounts. */
+export async function signInToDemo(email: string) {
+  await runControlAction('insert-demo-data');
+  return signInByApi(email);
 }
 
 /** The teacher accepts cash unless `teacherProfile` says otherwise. */

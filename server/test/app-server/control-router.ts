@@ -1,4 +1,5 @@
 import express, { Router } from 'express';
+import { insertDemoData } from '../../dev/demo-data/insert-demo-data.js';
 import { TEST_START_TIME, type TestServer } from '../support/start-test-server.js';
 
 export function createControlRouter(server: TestServer, setSystemTime: (time: Date) => void) {
@@ -11,6 +12,9 @@ export function createControlRouter(server: TestServer, setSystemTime: (time: Da
     'run-due-jobs': () => server.runDueJobs(),
     'list-emails': () => server.sentEmails,
     'list-pushes': () => server.sentPushes,
+    'list-push-tokens': () => server.registeredTokens,
+    'count-sockets': () => server.context.socketServer.sockets.sockets.size,
+    'insert-demo-data': () => insertDemoData(server.context),
   };
 
   return Router().post('/:action', express.json(), async (request, response) => {
