@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import { ToastHost } from './src/components/common/Toast';
 import { EnvironmentContext, type AppEnvironment } from './src/contexts/EnvironmentContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { startSocketService } from './src/services/chat/socketService';
 import { createAppStore } from './src/store/createAppStore';
 import { subscribeToDeviceEvents } from './src/store/deviceEvents';
 
@@ -13,6 +14,7 @@ export function App(environment: AppEnvironment): ReactElement {
   const { networkStatus } = environment.adapters;
 
   useEffect(() => subscribeToDeviceEvents(store.dispatch, networkStatus), [store, networkStatus]);
+  useEffect(() => startSocketService(store, environment.apiUrl), [store, environment.apiUrl]);
 
   return (
     <GestureHandlerRootView>

@@ -12,6 +12,7 @@ export const previewAdapters: DeviceAdapters = {
   photoPicker,
   urlHandler,
   networkStatus,
+  pushTokenSource: { getPushToken: () => Promise.resolve(null) },
   DateTimePicker: PreviewDateTimePicker,
   Gradient: PreviewGradient,
   MapView: PreviewMapView,

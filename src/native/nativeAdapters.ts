@@ -4,6 +4,7 @@ import { NativeGradient } from './NativeGradient';
 import { NativeMapView } from './NativeMapView';
 import { networkStatus } from './networkStatus';
 import { photoPicker } from './photoPicker';
+import { pushTokenSource } from './pushTokenSource';
 import { tokenStorage } from './tokenStorage';
 import { urlHandler } from './urlHandler';
 
@@ -12,6 +13,7 @@ export const nativeAdapters: DeviceAdapters = {
   photoPicker,
   urlHandler,
   networkStatus,
+  pushTokenSource,
   DateTimePicker: NativeDateTimePicker,
   Gradient: NativeGradient,
   MapView: NativeMapView,

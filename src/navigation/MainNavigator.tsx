@@ -4,10 +4,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
 import { BookingScreen } from '../screens/BookingScreen';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
+import { ConversationScreen } from '../screens/ConversationScreen';
 import { CreateClassScreen } from '../screens/CreateClassScreen';
 import { EditClassScreen } from '../screens/EditClassScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { EnrollmentsScreen } from '../screens/EnrollmentsScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -41,6 +43,8 @@ export function MainNavigator({ pendingLink }: { pendingLink: PendingLink }): Re
             <Stack.Screen name="CreateClass" component={CreateClassScreen} />
             <Stack.Screen name="EditClass" component={EditClassScreen} />
             <Stack.Screen name="Enrollments" component={EnrollmentsScreen} />
+            <Stack.Screen name="Conversation" component={ConversationScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="Payouts" component={PayoutsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -4,9 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Icon } from '../components/common/Icon';
+import { useNotificationToasts } from '../components/notifications/useNotificationToasts';
+import { usePushRegistration } from '../components/notifications/usePushRegistration';
+import { ChatsScreen } from '../screens/ChatsScreen';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
 import { MyYogaSpaceScreen } from '../screens/MyYogaSpaceScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
+import { useGetUnreadMessageCountQuery } from '../services/api/generatedApi';
 import { BottomTabBar } from './BottomTabBar';
 import type { TabParamList } from './routeTypes';
 
@@ -27,7 +31,12 @@ function createTabOptions(
   };
 }
 
+/** Stays mounted under every other signed-in screen. */
 export function TabNavigator(): ReactElement {
+  const unreadMessageCount = useGetUnreadMessageCountQuery().data?.unreadCount;
+  useNotificationToasts();
+  usePushRegistration();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -42,6 +51,11 @@ export function TabNavigator(): ReactElement {
         name="MySpace"
         component={MyYogaSpaceScreen}
         options={createTabOptions('My Space', 'leaf')}
+      />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={{ ...createTabOptions('Chats', 'chatbubbles'), tabBarBadge: unreadMessageCount }}
       />
       <Tab.Screen
         name="Profile"

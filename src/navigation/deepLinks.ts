@@ -8,6 +8,8 @@ const LINK_PATTERN = /^tadasa:\/\/([\w/-]+)/;
 const PATH_BY_SCREEN: Partial<Record<keyof MainParamList, string>> = {
   ClassDetail: 'classes/:classId',
   Booking: 'bookings/:bookingId',
+  Conversation: 'conversations/:conversationId',
+  Notifications: 'notifications',
   Payouts: 'payouts',
 };
 

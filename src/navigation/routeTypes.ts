@@ -14,6 +14,7 @@ export type SignInParamList = {
 export type TabParamList = {
   Discover: undefined;
   MySpace: { role: 'student' | 'teacher'; period?: BookingPeriod; classTab?: ClassTab } | undefined;
+  Chats: undefined;
   Profile: undefined;
 };
 
@@ -27,6 +28,8 @@ export type MainParamList = {
   CreateClass: undefined;
   EditClass: { classId: string };
   Enrollments: { classId: string };
+  Conversation: { conversationId: string };
+  Notifications: undefined;
   Booking: { bookingId: string };
 };
 

@@ -14,6 +14,7 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { TabHeader } from '../components/common/TabHeader';
 import { Touchable } from '../components/common/Touchable';
 import { UserAvatar } from '../components/common/UserAvatar';
+import { NotificationsLinkRow } from '../components/notifications/NotificationsLinkRow';
 import { HomeCityLabel } from '../components/profile/HomeCityLabel';
 import { SocialLinkButtons } from '../components/profile/SocialLinkButtons';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
@@ -78,6 +79,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           </Row>
         </Card>
         <ListCard>
+          <NotificationsLinkRow />
           {user.isTeacher && (
             <ListRow
               icon="wallet-outline"

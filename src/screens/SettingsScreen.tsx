@@ -9,6 +9,7 @@ import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { Section } from '../components/common/Section';
 import { StackHeader } from '../components/common/StackHeader';
+import { NotificationToggles } from '../components/notifications/NotificationToggles';
 import { SignOutSheet } from '../components/profile/SignOutSheet';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
 
@@ -19,6 +20,9 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Settings" />
       <ScrollContent>
+        <Section title="Notifications">
+          <NotificationToggles />
+        </Section>
         <Section title="Account">
           <ListCard>
             <ListRow

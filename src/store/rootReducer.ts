@@ -1,14 +1,22 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api/generatedApi';
+import { messageDraftsSlice } from './messageDraftsSlice';
 import { ownerIdSlice } from './ownerIdSlice';
+import { sendQueueSlice } from './sendQueueSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
-const combinedReducer = combineSlices(api, sessionSlice, ownerIdSlice);
+const combinedReducer = combineSlices(
+  api,
+  sessionSlice,
+  ownerIdSlice,
+  sendQueueSlice,
+  messageDraftsSlice,
+);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** The slices that survive a restart. */
-export const PERSISTED_KEYS: (keyof RootState)[] = ['ownerId'];
+export const PERSISTED_KEYS: (keyof RootState)[] = ['ownerId', 'sendQueue', 'messageDrafts'];
 
 /** An expired session keeps the user's slices, in case the same user signs in again. */
 function isOwnerChange(state: RootState, action: UnknownAction): boolean {

@@ -32,6 +32,11 @@ export interface NetworkStatus {
   subscribeToStatus: (listener: (isOnline: boolean) => void) => Unsubscribe;
 }
 
+export interface PushTokenSource {
+  /** Resolves with null when the device cannot receive push. */
+  getPushToken: () => Promise<{ token: string; platform: 'ios' | 'android' } | null>;
+}
+
 export interface DateTimePickerProps {
   isVisible: boolean;
   title: string;
@@ -56,6 +61,7 @@ export interface DeviceAdapters {
   photoPicker: PhotoPicker;
   urlHandler: UrlHandler;
   networkStatus: NetworkStatus;
+  pushTokenSource: PushTokenSource;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
   MapView: ComponentType<MapViewProps>;

@@ -44,6 +44,11 @@ export function fillField(page: Page, label: string, text: string) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
+export async function sendChatMessage(page: Page, text: string) {
+  await fillField(page, 'Message', text);
+  await clickButton(page, 'Send');
+}
+
 /** Earlier screens and other tabs stay in the document, hidden. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).last();

@@ -18,6 +18,11 @@ export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export async function submitMessage(text: string) {
+  await enterText('Message', text);
+  await pressButton('Send');
+}
+
 export async function pickDateOrTime(label: string, value: string) {
   await pressButton(label);
   await enterText(`${label} picker`, value);

@@ -60,6 +60,7 @@ export function createTestDevice({ token = null, initialUrl = null } = {}) {
         return subscribeToEvent('network', listener);
       },
     },
+    pushTokenSource: { getPushToken: jest.fn(async () => null) },
     DateTimePicker: TestDateTimePicker,
     Gradient: () => null,
     MapView: TestMapView,

@@ -4,6 +4,7 @@ import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { Booking } from '../../services/api/generatedApi';
 import { formatClassStart, formatLocalStart } from '../../utils/classTime';
 import { joinDetails } from '../../utils/textFormat';
+import { ChatButton } from '../chat/ChatButton';
 import { AttendButton } from '../classes/AttendButton';
 import { ClassCover } from '../classes/ClassCover';
 import { AppText } from '../common/AppText';
@@ -38,6 +39,7 @@ export function NextBookingCard({ booking }: { booking: Booking }): ReactElement
       <BookingStatusRow booking={booking} />
       <Row gap="sm" wrap>
         <AttendButton yogaClass={yogaClass} meetingUrl={booking.meetingUrl} grow={1} />
+        <ChatButton otherMember={yogaClass.teacher} classId={yogaClass.id} grow={1} />
       </Row>
     </CoverCard>
   );

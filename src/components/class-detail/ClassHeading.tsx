@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ClassDetail } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/textFormat';
+import { ChatButton } from '../chat/ChatButton';
 import { APPEARANCE_BY_FORMAT } from '../classes/classFormats';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
@@ -28,6 +29,7 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
               : 'Teacher'}
           </AppText>
         </Column>
+        <ChatButton otherMember={teacher} classId={yogaClass.id} />
       </Row>
     </Column>
   );

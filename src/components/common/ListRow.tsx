@@ -15,7 +15,8 @@ export interface ListRowContent {
   description?: string;
 }
 
-interface ListRowProps extends ListRowContent, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface ListRowProps
+  extends ListRowContent, Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   /** Defaults to a chevron when the row is pressable. */
   trailing?: ReactNode;
   onPress?: () => void;

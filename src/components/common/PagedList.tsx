@@ -8,7 +8,7 @@ import { useTheme } from '../../theme/theme';
 import { LabelButton } from './LabelButton';
 import { QueryPlaceholder, type QueryStatus } from './QueryPlaceholder';
 
-interface PagedQueryStatus extends QueryStatus {
+export interface PagedQueryStatus extends QueryStatus {
   hasNextPage: boolean;
   fetchNextPage: () => Promise<unknown>;
 }
@@ -29,7 +29,7 @@ function CardSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }
 
-function NextPageStatus({ query }: { query: PagedQueryStatus }): ReactElement | null {
+export function NextPageStatus({ query }: { query: PagedQueryStatus }): ReactElement | null {
   const { colors } = useTheme();
   if (!query.hasNextPage) return null;
   if (query.isFetching) return <ActivityIndicator color={colors.brand} style={styles.nextPage} />;
@@ -43,7 +43,11 @@ function NextPageStatus({ query }: { query: PagedQueryStatus }): ReactElement | 
   );
 }
 
-function getItemId(item: { id: string }): string {
+export function loadNextPage(query: PagedQueryStatus): void {
+  if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+}
+
+export function getItemId(item: { id: string }): string {
   return item.id;
 }
 
@@ -59,10 +63,6 @@ export function PagedList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(query.refetch);
 
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       data={items}
@@ -74,7 +74,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={items && <NextPageStatus query={query} />}
       ItemSeparatorComponent={CardSeparator}
       refreshControl={refreshControl}
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(query)}
       // By default an item that is added at the top stays scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -4,6 +4,7 @@ import type { Enrollment } from '../../services/api/generatedApi';
 import { sizes } from '../../theme/metrics';
 import { getPaymentTag, TAG_BY_BOOKING_STATUS } from '../bookings/bookingTags';
 import { APPEARANCE_BY_METHOD } from '../bookings/paymentMethods';
+import { ChatButton } from '../chat/ChatButton';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
@@ -34,6 +35,7 @@ export const EnrollmentRow = memo(function EnrollmentRow({
               </AppText>
             </Row>
           </Column>
+          <ChatButton otherMember={student} classId={enrollment.classId} variant="icon" />
         </Row>
         <EnrollmentActions key={enrollment.id} enrollment={enrollment} />
       </Column>

@@ -3,11 +3,17 @@ import {
   api,
   type BookingPage,
   type ClassPage,
+  type ConversationPage,
   type EnrollmentPage,
   type ListClassesApiArg,
   type ListMyBookingsApiArg,
   type ListMyClassesApiArg,
+  type MessagePage,
+  type NotificationPage,
 } from './generatedApi';
+
+/** Messages are short, so the default page would barely fill a screen. */
+const MESSAGE_PAGE_SIZE = 50;
 
 /** The generator writes no infinite queries, so each paged list is declared here over its types. */
 export const pagedApi = api.injectEndpoints({
@@ -43,6 +49,24 @@ export const pagedApi = api.injectEndpoints({
         params: { cursor },
       }),
       providesTags: ['Bookings'],
+    }),
+    listConversationPages: build.infiniteQuery<ConversationPage, undefined, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam: cursor }) => ({ url: '/me/conversations', params: { cursor } }),
+      providesTags: ['Conversations'],
+    }),
+    listMessagePages: build.infiniteQuery<MessagePage, { conversationId: string }, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: `/conversations/${encodeURIComponent(queryArg.conversationId)}/messages`,
+        params: { cursor, limit: MESSAGE_PAGE_SIZE },
+      }),
+      providesTags: ['Messages'],
+    }),
+    listNotificationPages: build.infiniteQuery<NotificationPage, undefined, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam: cursor }) => ({ url: '/me/notifications', params: { cursor } }),
+      providesTags: ['Notifications'],
     }),
   }),
 });
