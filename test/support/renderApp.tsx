@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, configure, render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { milliseconds, type Duration } from 'date-fns';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,20 +14,16 @@ const PHONE_METRICS = {
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// The store of an unmounted app keeps its cache eviction timers, which would delay Jest's exit.
+const { setTimeout: setReferencedTimeout } = globalThis;
+globalThis.setTimeout = (...timerArguments) => setReferencedTimeout(...timerArguments).unref();
+
 beforeEach(async () => {
   // The server answers whenever it is ready, so updates cannot be wrapped in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.spyOn(globalThis, 'setTimeout');
   axios.interceptors.request.clear();
   await AsyncStorage.clear();
   await runControlAction('reset');
-});
-
-afterEach(async () => {
-  await cleanupAsync();
-  // The store of an unmounted app still has timers, such as those that evict its cache.
-  for (const { value: timer } of setTimeout.mock.results) clearTimeout(timer);
-  setTimeout.mockRestore();
 });
 
 /** Holds each matching request of the app until `operation` settles. Returns the undo function. */
