@@ -12,7 +12,11 @@ import { createControlRouter } from './control-router.js';
 await runCommand(async () => {
   const databaseUrl = await createTemplateDatabase();
   const clock = install({ now: TEST_START_TIME, toFake: ['Date'], shouldAdvanceTime: true });
-  const router = Router();
+  const router = Router().use((_request, response, next) => {
+    // A worker that was busy compiling would reuse a socket that the server has since closed.
+    response.setHeader('Connection', 'close');
+    next();
+  });
   const server = await startTestServer(databaseUrl, { middleware: [previewCors, router] });
   router.use('/test', createControlRouter(server, clock.setSystemTime));
   console.log(server.url);

@@ -37,7 +37,7 @@ function TimeZoneTile({ yogaClass, label, timeZone }: TimeZoneTileProps): ReactE
   const styles = useStyles();
   const dates = formatClassDates(yogaClass, timeZone);
   return (
-    <Column accessible flex={1} gap="xxs" style={styles.tile}>
+    <Column accessible gap="xxs" style={styles.tile}>
       <AppText variant="micro" color="textSecondary">
         {label}
       </AppText>
@@ -59,7 +59,7 @@ export function ScheduleCard({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
         <AppText variant="bodyStrong">{formatClassDates(yogaClass, yogaClass.timeZone)}</AppText>
         <IconLabel icon="time-outline" label={formatDuration(yogaClass.durationMin)} />
       </Row>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         <TimeZoneTile
           yogaClass={yogaClass}
           label={`Class time · ${getClassCity(yogaClass)}`}
@@ -79,6 +79,9 @@ export function ScheduleCard({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
 
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     paddingVertical: 10,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,

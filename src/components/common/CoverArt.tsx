@@ -1,33 +1,28 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Dunes from '../../assets/cover-dunes.svg';
-import Forest from '../../assets/cover-forest.svg';
-import Lotus from '../../assets/cover-lotus.svg';
-import Moon from '../../assets/cover-moon.svg';
-import Mountains from '../../assets/cover-mountains.svg';
-import Ocean from '../../assets/cover-ocean.svg';
-import Stones from '../../assets/cover-stones.svg';
-import Sunrise from '../../assets/cover-sunrise.svg';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import dunes from '../../assets/covers/dunes.webp';
+import forest from '../../assets/covers/forest.webp';
+import lotus from '../../assets/covers/lotus.webp';
+import moon from '../../assets/covers/moon.webp';
+import mountains from '../../assets/covers/mountains.webp';
+import ocean from '../../assets/covers/ocean.webp';
+import stones from '../../assets/covers/stones.webp';
+import sunrise from '../../assets/covers/sunrise.webp';
 
-const COMPONENT_BY_NAME = {
-  dunes: Dunes,
-  forest: Forest,
-  lotus: Lotus,
-  moon: Moon,
-  mountains: Mountains,
-  ocean: Ocean,
-  stones: Stones,
-  sunrise: Sunrise,
-};
+// Bitmaps: as SVG, each cover would add dozens of native views to a list row.
+const ASSET_BY_NAME = { dunes, forest, lotus, moon, mountains, ocean, stones, sunrise };
 
-export type CoverArtName = keyof typeof COMPONENT_BY_NAME;
+export type CoverArtName = keyof typeof ASSET_BY_NAME;
 
 /** Covers its parent, centre-cropped. */
-export const CoverArt = memo(function CoverArt({ name }: { name: CoverArtName }): ReactElement {
-  const Art = COMPONENT_BY_NAME[name];
+export function CoverArt({ name }: { name: CoverArtName }): ReactElement {
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Art width="100%" height="100%" />
-    </View>
+    <Image
+      source={ASSET_BY_NAME[name]}
+      recyclingKey={name}
+      contentFit="cover"
+      style={StyleSheet.absoluteFill}
+    />
   );
-});
+}
