@@ -53,6 +53,7 @@
       <h1>Tadasa</h1>
       <p>Sign-in codes appear in the terminal.</p>
       <label><input type="checkbox" name="offline" /> Offline</label>
+      <label><input type="checkbox" name="locationDenied" /> Deny location</label>
     </form>
     <script>
       // stand-ins/previewSettings.ts reads these keys.

@@ -3,28 +3,45 @@ import 'leaflet/dist/leaflet.css';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { useTheme } from '../../src/theme/theme';
-import type { GeoPoint, MapMarker, MapViewProps } from '../../src/types/map';
+import type { GeoPoint, MapMarker, MapRegion, MapViewProps } from '../../src/types/map';
 import { createBaseMapLayer, MAP_COLORS } from './baseMapLayer';
+
+/** Leaflet adds a marker's y position in pixels to its z-index. */
+const Z_INDEX_STEP = 1000;
 
 function convertToGeoPoint(latLng: Leaflet.LatLng): GeoPoint {
   const { lat, lng } = latLng.wrap();
   return { lat, lng };
 }
 
+function convertToRegion(bounds: Leaflet.LatLngBounds): MapRegion {
+  return {
+    ...convertToGeoPoint(bounds.getCenter()),
+    latDelta: bounds.getNorth() - bounds.getSouth(),
+    lngDelta: bounds.getEast() - bounds.getWest(),
+  };
+}
+
 function PreviewMarker({ map, marker }: { map: Leaflet.Map; marker: MapMarker }): ReactElement {
   const [container] = useState(() => document.createElement('div'));
   const handlePress = useEffectEvent(() => marker.onPress?.());
   const handleDragEnd = useEffectEvent((point: GeoPoint) => marker.onDragEnd?.(point));
-  const { lat, lng } = marker;
+  const { lat, lng, zIndex = 0 } = marker;
   const draggable = marker.onDragEnd !== undefined;
 
   useEffect(() => {
     const icon = Leaflet.divIcon({ html: container, className: '', iconSize: [0, 0] });
-    const layer = Leaflet.marker([lat, lng], { icon, draggable, keyboard: false }).addTo(map);
+    const zIndexOffset = zIndex * Z_INDEX_STEP;
+    const layer = Leaflet.marker([lat, lng], {
+      icon,
+      draggable,
+      zIndexOffset,
+      keyboard: false,
+    }).addTo(map);
     layer.on('click', () => handlePress());
     layer.on('dragend', () => handleDragEnd(convertToGeoPoint(layer.getLatLng())));
     return () => void layer.remove();
-  }, [map, container, lat, lng, draggable]);
+  }, [map, container, lat, lng, draggable, zIndex]);
 
   return createPortal(
     <div
@@ -43,20 +60,28 @@ export function PreviewMapView({
   markers,
   isInteractive,
   onPress,
+  onRegionChange,
 }: MapViewProps): ReactElement {
   const { scheme } = useTheme();
   const [map, setMap] = useState<Leaflet.Map | null>(null);
   const handlePress = useEffectEvent((point: GeoPoint) => onPress?.(point));
+  const handleMoveEnd = useEffectEvent((visibleRegion: MapRegion) =>
+    onRegionChange?.(visibleRegion),
+  );
 
   const attachMap = useCallback((element: HTMLDivElement) => {
     const leafletMap = Leaflet.map(element, {
       zoomControl: false,
       attributionControl: false,
       fadeAnimation: false,
+      zoomSnap: 0.25,
       minZoom: 1,
       maxZoom: 18,
     }).fitWorld();
-    const resizeObserver = new ResizeObserver(() => leafletMap.invalidateSize());
+    const resizeObserver = new ResizeObserver(() => {
+      // A covered screen has no size, and its map keeps its region.
+      if (element.clientWidth > 0) leafletMap.invalidateSize();
+    });
     resizeObserver.observe(element);
     setMap(leafletMap);
     return () => {
@@ -67,6 +92,7 @@ export function PreviewMapView({
 
   useEffect(() => {
     map?.on('click', (event) => handlePress(convertToGeoPoint(event.latlng)));
+    map?.on('moveend', () => handleMoveEnd(convertToRegion(map.getBounds())));
   }, [map]);
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../../src/types/deviceAdapters';
+import { locationProvider } from './locationProvider';
 import { networkStatus } from './networkStatus';
 import { photoPicker } from './photoPicker';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -12,6 +13,7 @@ export const previewAdapters: DeviceAdapters = {
   photoPicker,
   urlHandler,
   networkStatus,
+  locationProvider,
   pushTokenSource: { getPushToken: () => Promise.resolve(null) },
   DateTimePicker: PreviewDateTimePicker,
   Gradient: PreviewGradient,

@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../types/deviceAdapters';
+import { locationProvider } from './locationProvider';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeGradient } from './NativeGradient';
 import { NativeMapView } from './NativeMapView';
@@ -13,6 +14,7 @@ export const nativeAdapters: DeviceAdapters = {
   photoPicker,
   urlHandler,
   networkStatus,
+  locationProvider,
   pushTokenSource,
   DateTimePicker: NativeDateTimePicker,
   Gradient: NativeGradient,

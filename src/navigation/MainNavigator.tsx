@@ -13,6 +13,7 @@ import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { TeacherProfileScreen } from '../screens/TeacherProfileScreen';
 import { getLinkAction, type PendingLink } from './deepLinks';
 import type { MainParamList } from './routeTypes';
 import { TabNavigator } from './TabNavigator';
@@ -39,6 +40,7 @@ export function MainNavigator({ pendingLink }: { pendingLink: PendingLink }): Re
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+            <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
             <Stack.Screen name="Booking" component={BookingScreen} />
             <Stack.Screen name="CreateClass" component={CreateClassScreen} />
             <Stack.Screen name="EditClass" component={EditClassScreen} />

@@ -6,8 +6,10 @@ import type { ReactElement } from 'react';
 import { Icon } from '../components/common/Icon';
 import { useNotificationToasts } from '../components/notifications/useNotificationToasts';
 import { usePushRegistration } from '../components/notifications/usePushRegistration';
+import { useLocationRefresh } from '../hooks/useLocationRefresh';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
+import { MapScreen } from '../screens/MapScreen';
 import { MyYogaSpaceScreen } from '../screens/MyYogaSpaceScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { useGetUnreadMessageCountQuery } from '../services/api/generatedApi';
@@ -36,6 +38,7 @@ export function TabNavigator(): ReactElement {
   const unreadMessageCount = useGetUnreadMessageCountQuery().data?.unreadCount;
   useNotificationToasts();
   usePushRegistration();
+  useLocationRefresh();
 
   return (
     <Tab.Navigator
@@ -47,6 +50,7 @@ export function TabNavigator(): ReactElement {
         component={DiscoverScreen}
         options={createTabOptions('Discover', 'compass')}
       />
+      <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map')} />
       <Tab.Screen
         name="MySpace"
         component={MyYogaSpaceScreen}

@@ -7,6 +7,7 @@ const LINK_PATTERN = /^tadasa:\/\/([\w/-]+)/;
 
 const PATH_BY_SCREEN: Partial<Record<keyof MainParamList, string>> = {
   ClassDetail: 'classes/:classId',
+  TeacherProfile: 'teachers/:teacherId',
   Booking: 'bookings/:bookingId',
   Conversation: 'conversations/:conversationId',
   Notifications: 'notifications',

@@ -13,6 +13,7 @@ export type SignInParamList = {
 
 export type TabParamList = {
   Discover: undefined;
+  Map: undefined;
   MySpace: { role: 'student' | 'teacher'; period?: BookingPeriod; classTab?: ClassTab } | undefined;
   Chats: undefined;
   Profile: undefined;
@@ -25,6 +26,7 @@ export type MainParamList = {
   Settings: undefined;
   Payouts: undefined;
   ClassDetail: { classId: string };
+  TeacherProfile: { teacherId: string };
   CreateClass: undefined;
   EditClass: { classId: string };
   Enrollments: { classId: string };

@@ -1,7 +1,10 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api/generatedApi';
+import { locationSlice } from './locationSlice';
 import { messageDraftsSlice } from './messageDraftsSlice';
 import { ownerIdSlice } from './ownerIdSlice';
+import { searchPreferencesSlice } from './searchPreferencesSlice';
+import { searchSlice } from './searchSlice';
 import { sendQueueSlice } from './sendQueueSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
@@ -9,6 +12,9 @@ const combinedReducer = combineSlices(
   api,
   sessionSlice,
   ownerIdSlice,
+  locationSlice,
+  searchSlice,
+  searchPreferencesSlice,
   sendQueueSlice,
   messageDraftsSlice,
 );
@@ -16,7 +22,12 @@ const combinedReducer = combineSlices(
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** The slices that survive a restart. */
-export const PERSISTED_KEYS: (keyof RootState)[] = ['ownerId', 'sendQueue', 'messageDrafts'];
+export const PERSISTED_KEYS: (keyof RootState)[] = [
+  'ownerId',
+  'searchPreferences',
+  'sendQueue',
+  'messageDrafts',
+];
 
 /** An expired session keeps the user's slices, in case the same user signs in again. */
 function isOwnerChange(state: RootState, action: UnknownAction): boolean {

@@ -38,6 +38,7 @@ export const lightColors = {
   headerSelection: '#FFFFFF',
   onHeaderSelection: '#006B5E',
   switchThumb: '#FFFFFF',
+  userPosition: '#2F7BF5',
   scrim: '#0815138C',
   transparent: '#00000000',
 };

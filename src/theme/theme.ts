@@ -5,7 +5,7 @@ export interface Theme {
   scheme: 'light' | 'dark';
   colors: Record<ColorName, string>;
   /** `boxShadow` values. */
-  shadows: { card?: string; floating: string };
+  shadows: { card?: string; marker?: string; floating: string };
 }
 
 const FLOATING_SHADOW = '0 6px 20px #10302A2B';
@@ -13,7 +13,11 @@ const FLOATING_SHADOW = '0 6px 20px #10302A2B';
 const lightTheme: Theme = {
   scheme: 'light',
   colors: lightColors,
-  shadows: { card: '0 2px 10px #10302A0F', floating: FLOATING_SHADOW },
+  shadows: {
+    card: '0 2px 10px #10302A0F',
+    marker: '0 2px 5px #10302A38',
+    floating: FLOATING_SHADOW,
+  },
 };
 
 const darkTheme: Theme = {

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { MapViewProps } from './map';
+import type { GeoPoint, MapViewProps } from './map';
 
 type Unsubscribe = () => void;
 
@@ -37,6 +37,17 @@ export interface PushTokenSource {
   getPushToken: () => Promise<{ token: string; platform: 'ios' | 'android' } | null>;
 }
 
+export type PositionResult =
+  { status: 'located'; point: GeoPoint } | { status: 'denied' | 'failed' };
+
+export interface LocationProvider {
+  /** Asks for the permission if the system still allows that. The point may be approximate. */
+  requestPosition: () => Promise<PositionResult>;
+  /** For use after the user has answered the prompt: it does not ask again. */
+  readPosition: () => Promise<PositionResult>;
+  openSettings: () => Promise<void>;
+}
+
 export interface DateTimePickerProps {
   isVisible: boolean;
   title: string;
@@ -61,6 +72,7 @@ export interface DeviceAdapters {
   photoPicker: PhotoPicker;
   urlHandler: UrlHandler;
   networkStatus: NetworkStatus;
+  locationProvider: LocationProvider;
   pushTokenSource: PushTokenSource;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;

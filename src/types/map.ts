@@ -16,6 +16,8 @@ export interface MapMarker extends GeoPoint {
   accessibilityLabel: string;
   /** Centred on the point. */
   element: ReactElement;
+  /** A marker with a higher value covers one with a lower value. */
+  zIndex?: number;
   onPress?: () => void;
   /** Makes the marker draggable. */
   onDragEnd?: (point: GeoPoint) => void;
@@ -28,4 +30,6 @@ export interface MapViewProps {
   markers: MapMarker[];
   isInteractive: boolean;
   onPress?: (point: GeoPoint) => void;
+  /** Reports the visible region whenever the camera stops, whoever moved it. */
+  onRegionChange?: (region: MapRegion) => void;
 }

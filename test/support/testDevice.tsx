@@ -1,6 +1,9 @@
 import { EventEmitter } from 'node:events';
-import { Pressable, TextInput, View } from 'react-native';
+import { useEffect } from 'react';
+import { AppState, Pressable, TextInput, View } from 'react-native';
 import type { DeviceAdapters } from '../../src/types/deviceAdapters';
+
+export const LISBON_POSITION = { status: 'located', point: { lat: 38.7223, lng: -9.1393 } };
 
 function TestDateTimePicker({ isVisible, title, value, onChange, onClose }) {
   function confirmValue(text: string) {
@@ -15,6 +18,8 @@ function TestDateTimePicker({ isVisible, title, value, onChange, onClose }) {
 }
 
 function TestMapView({ markers, ...mapProps }) {
+  const { region, onRegionChange } = mapProps;
+  useEffect(() => onRegionChange?.(region), [region, onRegionChange]);
   return (
     <View testID="map" {...mapProps}>
       {markers.map(({ id, accessibilityLabel, element, onPress, onDragEnd }) => (
@@ -33,9 +38,13 @@ function TestMapView({ markers, ...mapProps }) {
 }
 
 /** A phone in memory. Passing the same one to `renderApp` again is a restart. */
-export function createTestDevice({ token = null, initialUrl = null } = {}) {
+export function createTestDevice({
+  token = null,
+  initialUrl = null,
+  position = LISBON_POSITION,
+} = {}) {
   const events = new EventEmitter();
-  const state = { token, isOnline: true, openedUrls: [] };
+  const state = { token, position, isOnline: true, openedUrls: [] };
 
   function subscribeToEvent(eventName: string, listener) {
     events.on(eventName, listener);
@@ -60,6 +69,11 @@ export function createTestDevice({ token = null, initialUrl = null } = {}) {
         return subscribeToEvent('network', listener);
       },
     },
+    locationProvider: {
+      requestPosition: jest.fn(async () => state.position),
+      readPosition: jest.fn(async () => state.position),
+      openSettings: jest.fn(),
+    },
     pushTokenSource: { getPushToken: jest.fn(async () => null) },
     DateTimePicker: TestDateTimePicker,
     Gradient: () => null,
@@ -70,6 +84,9 @@ export function createTestDevice({ token = null, initialUrl = null } = {}) {
     adapters,
     state,
     receiveUrl: (url: string) => events.emit('url', url),
+    setAppState(appState: string) {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState);
+    },
     setOnline(isOnline: boolean) {
       state.isOnline = isOnline;
       events.emit('network', isOnline);

@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { ClassDetail } from '../../services/api/generatedApi';
+import { spacing } from '../../theme/metrics';
 import { formatCount } from '../../utils/textFormat';
 import { ChatButton } from '../chat/ChatButton';
 import { APPEARANCE_BY_FORMAT } from '../classes/classFormats';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
+import { Touchable } from '../common/Touchable';
 import { UserAvatar } from '../common/UserAvatar';
 
 export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
+  const navigation = useMainNavigation();
   const { title, categoryName, format, teacher, teacherYearsExperience } = yogaClass;
   return (
     <Column gap="sm">
@@ -20,17 +26,30 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
         {title}
       </AppText>
       <Row gap="md">
-        <UserAvatar user={teacher} />
-        <Column flex={1}>
-          <AppText variant="bodyStrong">{teacher.displayName}</AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {teacherYearsExperience > 0
-              ? `Teaching for ${formatCount(teacherYearsExperience, 'year')}`
-              : 'Teacher'}
-          </AppText>
-        </Column>
+        <Touchable
+          aria-label={`View ${teacher.displayName}’s profile`}
+          onPress={() => navigation.push('TeacherProfile', { teacherId: teacher.id })}
+          style={styles.teacher}
+        >
+          <UserAvatar user={teacher} />
+          <Column flex={1}>
+            <Row gap="xxs">
+              <AppText variant="bodyStrong">{teacher.displayName}</AppText>
+              <Icon name="chevron-forward" size={16} />
+            </Row>
+            <AppText variant="footnote" color="textSecondary">
+              {teacherYearsExperience > 0
+                ? `Teaching for ${formatCount(teacherYearsExperience, 'year')}`
+                : 'Teacher'}
+            </AppText>
+          </Column>
+        </Touchable>
         <ChatButton otherMember={teacher} classId={yogaClass.id} />
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  teacher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { ClassSummary } from '../../services/api/generatedApi';
 import { radii, spacing } from '../../theme/metrics';
-import { formatClassTime, formatLocalStart, getClassCity } from '../../utils/classTime';
-import { formatDuration } from '../../utils/dateFormat';
 import { formatPrice } from '../../utils/money';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -14,16 +13,27 @@ import { StatusTag } from '../common/StatusTag';
 import { Touchable } from '../common/Touchable';
 import { ClassCover } from './ClassCover';
 import { APPEARANCE_BY_FORMAT } from './classFormats';
+import { formatClassLocation, getClassListText, type ClassListVariant } from './classListText';
 import { getSeatTag } from './seatTag';
+
+interface ClassListItemProps {
+  yogaClass: ClassSummary;
+  variant: ClassListVariant;
+}
+
+/** Compares by value, because each response has new objects for the classes that it repeats. */
+function arePropsEqual(previous: ClassListItemProps, next: ClassListItemProps): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
+}
 
 export const ClassListItem = memo(function ClassListItem({
   yogaClass,
-}: {
-  yogaClass: ClassSummary;
-}): ReactElement {
+  variant,
+}: ClassListItemProps): ReactElement {
   const navigation = useMainNavigation();
-  const { id, title, teacher, format, durationMin, enrolledCount, capacity, priceMinor, currency } =
-    yogaClass;
+  const origin = useSearchOrigin();
+  const { id, title, format, enrolledCount, capacity, priceMinor, currency } = yogaClass;
+  const { start, startDetail, subtitle } = getClassListText(yogaClass, variant);
   const seatTag = getSeatTag(yogaClass);
 
   return (
@@ -34,22 +44,25 @@ export const ClassListItem = memo(function ClassListItem({
           <Column>
             <AppText variant="footnote" color="textSecondary">
               <AppText variant="footnoteStrong" color="brandForeground">
-                {formatClassTime(yogaClass)}
+                {start}
               </AppText>
-              {` · ${formatLocalStart(yogaClass) ?? formatDuration(durationMin)}`}
+              {` · ${startDetail}`}
             </AppText>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
-              {teacher.displayName}
+            <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+              {subtitle}
             </AppText>
           </Column>
           <Row wrap style={styles.facts}>
             {format === 'online' ? (
               <IconLabel {...APPEARANCE_BY_FORMAT.online} />
             ) : (
-              <IconLabel icon="location-outline" label={getClassCity(yogaClass)} />
+              <IconLabel
+                icon="location-outline"
+                label={formatClassLocation(yogaClass, origin?.point)}
+              />
             )}
             {seatTag ? (
               <StatusTag {...seatTag} />
@@ -68,7 +81,7 @@ export const ClassListItem = memo(function ClassListItem({
       </Card>
     </Touchable>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.md },

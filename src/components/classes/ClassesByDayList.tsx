@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import type { ClassSummary, ListClassesApiArg } from '../../services/api/generatedApi';
 import { pagedApi } from '../../services/api/pagedApi';
@@ -44,7 +45,7 @@ function renderItem({ item }: { item: DayListItem }): ReactElement {
   return item.type === 'day' ? (
     <DayHeading date={item.id} />
   ) : (
-    <ClassListItem yogaClass={item.yogaClass} />
+    <ClassListItem yogaClass={item.yogaClass} variant="day" />
   );
 }
 
@@ -55,18 +56,31 @@ interface ClassesByDayListProps {
 
 export function ClassesByDayList({ queryArgs, emptyState }: ClassesByDayListProps): ReactElement {
   const query = pagedApi.useListClassPagesInfiniteQuery(queryArgs);
-  const classes = usePagedItems(query);
+  // The rows of the previous search text stay, dimmed, so that typing does not flash a skeleton.
+  const isOutdated = query.isFetching && !query.currentData && query.data !== undefined;
+  const classes = usePagedItems(isOutdated ? { currentData: query.data } : query);
   const items = useMemo(() => classes && insertDayHeadings(classes), [classes]);
+  const listRef = useRef<FlashListRef<DayListItem>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop(), [queryArgs.searchText]);
+
   return (
-    <PagedList
-      query={query}
-      items={items}
-      renderItem={renderItem}
-      getItemType={(item) => item.type}
-      emptyState={emptyState}
-      errorTitle="We couldn’t load classes"
-    />
+    <View aria-busy={isOutdated} style={[styles.list, isOutdated && styles.outdated]}>
+      <PagedList
+        ref={listRef}
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        getItemType={(item) => item.type}
+        emptyState={emptyState}
+        errorTitle="We couldn’t load classes"
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  outdated: { opacity: 0.6 },
+  heading: { paddingTop: spacing.xs },
+});

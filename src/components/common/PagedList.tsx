@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -15,8 +15,9 @@ export interface PagedQueryStatus extends QueryStatus {
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'getItemType' | 'ItemSeparatorComponent'
+  'renderItem' | 'getItemType' | 'ItemSeparatorComponent' | 'onScroll'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQueryStatus;
   /** From `usePagedItems`: undefined until the first page has loaded. */
   items: Item[] | undefined;

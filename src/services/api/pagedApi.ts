@@ -6,6 +6,7 @@ import {
   type ConversationPage,
   type EnrollmentPage,
   type ListClassesApiArg,
+  type ListMapClassesApiArg,
   type ListMyBookingsApiArg,
   type ListMyClassesApiArg,
   type MessagePage,
@@ -23,6 +24,22 @@ export const pagedApi = api.injectEndpoints({
       query: ({ queryArg, pageParam: cursor }) => ({
         url: '/classes',
         params: { ...queryArg, cursor },
+      }),
+      providesTags: ['Classes'],
+    }),
+    listMapClassPages: build.infiniteQuery<ClassPage, ListMapClassesApiArg, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: '/map/classes',
+        params: { ...queryArg, cursor },
+      }),
+      providesTags: ['Classes'],
+    }),
+    listTeacherClassPages: build.infiniteQuery<ClassPage, { teacherId: string }, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: `/teachers/${encodeURIComponent(queryArg.teacherId)}/classes`,
+        params: { cursor },
       }),
       providesTags: ['Classes'],
     }),

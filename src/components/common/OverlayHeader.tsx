@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '../../theme/metrics';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { StackHeader } from './StackHeader';
+
+/** Returns whether the content has scrolled past `offsetY`, and the `onScroll` that tracks it. */
+export function useScrollThreshold(offsetY: number): [boolean, ScrollViewProps['onScroll']] {
+  const [isPastOffset, setIsPastOffset] = useState(false);
+  return [
+    isPastOffset,
+    ({ nativeEvent }) => setIsPastOffset(nativeEvent.contentOffset.y >= offsetY),
+  ];
+}
+
+interface OverlayHeaderProps {
+  title: string;
+  isCollapsed: boolean;
+  buttonVariant: 'floating' | 'header';
+}
+
+/** A back button over a cover that scrolls. It becomes a StackHeader once the cover has collapsed. */
+export function OverlayHeader({
+  title,
+  isCollapsed,
+  buttonVariant,
+}: OverlayHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.header}>
+      {isCollapsed ? (
+        <StackHeader title={title} />
+      ) : (
+        <Row justify="space-between" style={[styles.buttons, { marginTop: insets.top }]}>
+          <IconButton
+            icon="chevron-back"
+            accessibilityLabel="Back"
+            variant={buttonVariant}
+            onPress={() => navigation.goBack()}
+          />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, width: '100%', zIndex: 1, pointerEvents: 'box-none' },
+  buttons: { paddingTop: 6, paddingHorizontal: sizes.screenPadding, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,25 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { requestLocation } from './locationSlice';
+import { filtersChanged } from './searchSlice';
+
+/** The part of a search that survives a restart. */
+interface SearchPreferencesState {
+  radiusKm: number | null;
+  hasRequestedLocation: boolean;
+}
+
+const initialState: SearchPreferencesState = { radiusKm: null, hasRequestedLocation: false };
+
+export const searchPreferencesSlice = createSlice({
+  name: 'searchPreferences',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) => {
+    builder.addCase(filtersChanged, (state, { payload: { radiusKm } }) => {
+      if (radiusKm !== undefined) state.radiusKm = radiusKm;
+    });
+    builder.addCase(requestLocation.fulfilled, (state) => {
+      state.hasRequestedLocation = true;
+    });
+  },
+});
