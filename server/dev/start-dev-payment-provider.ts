@@ -1,3 +1,4 @@
+import { getUnixTime } from 'date-fns';
 import type { Pool } from 'pg';
 import { queryRows } from '../src/database/queries.js';
 import { convertToStripeAmount } from '../src/money/stripe-amounts.js';
@@ -28,6 +29,7 @@ function restorePayment({ stripe, paypal }: FakeProvider, payment: CapturedPayme
     paymentIntentId: captureId,
     amount: convertToStripeAmount(payment),
     currency: payment.currency.toLowerCase(),
+    created: getUnixTime(payment.createdAt),
     expiresAt: 0,
     metadata: { paymentId },
     paymentIntentMetadata: { paymentId },

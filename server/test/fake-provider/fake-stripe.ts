@@ -1,19 +1,18 @@
 import { getUnixTime } from 'date-fns';
 import Stripe from 'stripe';
 import { createRandomId, ProviderError } from './provider-http.js';
+import {
+  serializeCharge,
+  serializeRefund,
+  serializeSession,
+  type FakeRefund,
+  type FakeSession,
+  type RefundStatus,
+} from './stripe-objects.js';
 import type { WebhookSender } from './webhook-sender.js';
 
 export const STRIPE_SECRET_KEY = 'sk_test_fake';
 export const STRIPE_WEBHOOK_SECRET = 'whsec_fake';
-
-type RefundStatus = 'succeeded' | 'pending' | 'failed';
-
-interface FakeRefund {
-  id: string;
-  amount: number;
-  status: RefundStatus;
-  metadata: object;
-}
 
 interface AccountLink {
   accountId: string;
@@ -22,45 +21,8 @@ interface AccountLink {
   expiresAt: Date;
 }
 
-export interface FakeSession {
-  id: string;
-  accountId: string;
-  status: 'open' | 'complete' | 'expired';
-  paymentIntentId: string;
-  amount: number;
-  currency: string;
-  description: string;
-  returnUrl: string;
-  expiresAt: number;
-  metadata: object;
-  paymentIntentMetadata: object;
-  refunds: FakeRefund[];
-}
-
 export function createStripeError(status: number, message: string, code?: string) {
   return new ProviderError(status, { error: { type: 'invalid_request_error', code, message } });
-}
-
-export function serializeSession(session: FakeSession, url: string | null = null) {
-  const isPaid = session.status === 'complete';
-  return {
-    id: session.id,
-    object: 'checkout.session',
-    mode: 'payment',
-    livemode: false,
-    status: session.status,
-    payment_status: isPaid ? 'paid' : 'unpaid',
-    payment_intent: isPaid ? session.paymentIntentId : null,
-    amount_total: session.amount,
-    currency: session.currency,
-    expires_at: session.expiresAt,
-    metadata: session.metadata,
-    url,
-  };
-}
-
-export function serializeRefund({ currency, paymentIntentId }: FakeSession, refund: FakeRefund) {
-  return { ...refund, object: 'refund', currency, payment_intent: paymentIntentId };
 }
 
 function getRefundableAmount({ amount, refunds }: FakeSession) {
@@ -84,7 +46,7 @@ export class FakeStripe {
     return this.webhooks.emit({
       type,
       path: '/webhooks/stripe',
-      payload: { ...event, type, account, data: { object } },
+      payload: { ...event, type, account, pending_webhooks: 1, data: { object } },
       createSignatureHeaders: (payload) => ({
         'Stripe-Signature': Stripe.webhooks.generateTestHeaderString({
           payload,
@@ -122,6 +84,8 @@ export class FakeStripe {
     return this.emitEvent('payment_intent.payment_failed', session.accountId, {
       id: session.paymentIntentId,
       object: 'payment_intent',
+      created: session.created,
+      livemode: false,
       status: 'requires_payment_method',
       metadata: session.paymentIntentMetadata,
     });
@@ -134,16 +98,21 @@ export class FakeStripe {
       throw createStripeError(400, 'Nothing remains to refund', 'charge_already_refunded');
     }
     const { amount = refundableAmount, metadata = {} } = options;
-    const refund = { id: createRandomId('re_'), amount, status: this.newRefundStatus, metadata };
+    const created = getUnixTime(new Date());
+    const refund = {
+      id: createRandomId('re_'),
+      created,
+      amount,
+      status: this.newRefundStatus,
+      metadata,
+    };
     session.refunds.unshift(refund);
     await this.emitEvent('refund.created', session.accountId, serializeRefund(session, refund));
-    await this.emitEvent('charge.refunded', session.accountId, {
-      id: session.paymentIntentId.replace('pi_', 'ch_'),
-      object: 'charge',
-      payment_intent: session.paymentIntentId,
-      metadata: session.paymentIntentMetadata,
-      refunded: amount === refundableAmount,
-    });
+    await this.emitEvent(
+      'charge.refunded',
+      session.accountId,
+      serializeCharge(session, session.amount - getRefundableAmount(session)),
+    );
     return refund;
   }
 

@@ -3,7 +3,7 @@ import { formatMoney } from '../../src/money/currencies.js';
 import { convertFromStripeAmount } from '../../src/money/stripe-amounts.js';
 import { renderPage } from '../../src/pages/render-page.js';
 import type { FakeOrder } from './fake-paypal.js';
-import type { FakeSession } from './fake-stripe.js';
+import type { FakeSession } from './stripe-objects.js';
 
 export const TEST_CARD_NUMBER = '4242 4242 4242 4242';
 

@@ -2,15 +2,15 @@ import { isDeepStrictEqual } from 'node:util';
 import { addMinutes, getUnixTime } from 'date-fns';
 import { secondsInDay, secondsInMinute } from 'date-fns/constants';
 import { Router, type Request, type RequestHandler } from 'express';
+import { createStripeError, STRIPE_SECRET_KEY, type FakeStripe } from './fake-stripe.js';
+import { createRandomId, ProviderError } from './provider-http.js';
 import {
-  createStripeError,
+  serializeAccount,
+  serializeAccountConfiguration,
   serializeRefund,
   serializeSession,
-  STRIPE_SECRET_KEY,
   type FakeSession,
-  type FakeStripe,
-} from './fake-stripe.js';
-import { createRandomId, ProviderError } from './provider-http.js';
+} from './stripe-objects.js';
 
 const MIN_SESSION_LIFETIME_SECONDS = 30 * secondsInMinute;
 const MIN_AMOUNT = 30;
@@ -58,6 +58,7 @@ function createSession(stripe: FakeStripe, request: Request) {
     currency: price.currency,
     description: price.product_data.name,
     returnUrl: body.success_url,
+    created: getUnixTime(new Date()),
     expiresAt: Number(body.expires_at),
     metadata: body.metadata ?? {},
     paymentIntentMetadata: body.payment_intent_data?.metadata ?? {},
@@ -124,15 +125,14 @@ function addAccountRoutes(router: Router, stripe: FakeStripe, pagesUrl: string) 
     }
     const id = createRandomId('acct_');
     stripe.isReadyByAccountId.set(id, false);
-    response.json({ id, object: 'v2.core.account' });
+    response.json(serializeAccount(id));
   });
   router.get('/v2/core/accounts/:id', ({ params: { id }, query }, response) => {
     const isReady = stripe.isReadyByAccountId.get(id);
     if (isReady === undefined) throw createStripeError(404, 'No such account', 'not_found');
-    const capabilities = { card_payments: { status: isReady ? 'active' : 'restricted' } };
     const isIncluded = Object.values(query).includes('configuration.merchant');
-    const configuration = isIncluded ? { merchant: { capabilities } } : undefined;
-    response.json({ id, object: 'v2.core.account', configuration });
+    const configuration = isIncluded ? serializeAccountConfiguration(isReady) : undefined;
+    response.json({ ...serializeAccount(id), configuration });
   });
   router.post('/v2/core/account_links', ({ body }, response) => {
     const linkId = createRandomId();
@@ -145,7 +145,14 @@ function addAccountRoutes(router: Router, stripe: FakeStripe, pagesUrl: string) 
       expiresAt,
     });
     const url = `${pagesUrl}/stripe/onboarding/${linkId}`;
-    response.json({ ...body, object: 'v2.core.account_link', expires_at: expiresAt, url });
+    response.json({
+      ...body,
+      object: 'v2.core.account_link',
+      livemode: false,
+      created: new Date(),
+      expires_at: expiresAt,
+      url,
+    });
   });
 }
 

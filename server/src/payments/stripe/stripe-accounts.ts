@@ -7,7 +7,7 @@ const COUNTRY_ERROR_CODES = [
   'capability_not_available_in_country',
   'cross_border_connected_account_creation_not_allowed',
 ];
-const DISCONNECTED_ERROR_CODES = ['not_found', 'forbidden', 'account_invalid'];
+const DISCONNECTED_ERROR_CODES = ['not_found', 'account_invalid'];
 
 /** The teacher is the merchant: Stripe collects its fees from them, and the platform takes none. */
 export async function createAccount(
