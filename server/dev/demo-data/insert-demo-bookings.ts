@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { min, subHours } from 'date-fns';
-import { reserveSeat, type BookingRow } from '../../src/bookings/booking-repository.js';
+import type { BookingRow } from '../../src/bookings/booking-repository.js';
 import {
   createInitialState,
   getBookingChanges,
   type BookingEvent,
   type BookingState,
 } from '../../src/bookings/booking-transitions.js';
+import { reserveSeat } from '../../src/bookings/seat-repository.js';
 import type { ClassRow } from '../../src/classes/class-repository.js';
 import type { DemoBookingOutcome, DemoDate } from './demo-class.js';
 import { MAYA, OTHER_STUDENTS } from './demo-people.js';

@@ -6,7 +6,6 @@ import {
   type NewNotification,
 } from '../../src/notifications/create-notifications.js';
 import { deliverNotificationJob } from '../../src/notifications/notification-jobs.js';
-import { INES } from './demo-people.js';
 import type { InsertedClass } from './insert-demo-class.js';
 import type { DemoContext } from './insert-demo-users.js';
 
@@ -17,16 +16,13 @@ const MAX_UNREAD_AGE_HOURS = 3;
 type DatedNotification = [notification: NewNotification, createdAt: Date];
 
 function listPastNotifications(
-  { now, userIds }: DemoContext,
+  { now }: DemoContext,
   { yogaClass, date, bookings: [booking] }: InsertedClass,
 ): DatedNotification[] {
   if (!booking || date.dayOffset < 0) return [];
-  const { student, teacher } = getRecipients(booking);
+  const { student } = getRecipients(booking);
   const reminderTime = subHours(yogaClass.startsAt, REMINDER_LEAD_HOURS);
   const notifications: DatedNotification[] = [];
-  if (teacher.userId === userIds.get(INES)) {
-    notifications.push([{ ...teacher, type: 'booking_new' }, booking.createdAt]);
-  }
   if (date.demoBooking === 'paid') {
     notifications.push([{ ...student, type: 'payment_received' }, addHours(booking.createdAt, 1)]);
   }

@@ -3,8 +3,9 @@ import { enqueueJobs } from '../jobs/job.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { reconcilePaymentJob, type Reconciliation } from './booking-jobs.js';
 import { listTransitionNotifications, type BookingTransition } from './booking-notifications.js';
-import { releaseSeats, saveBookingStates, type BookingRow } from './booking-repository.js';
+import { saveBookingStates, type BookingRow } from './booking-repository.js';
 import { getBookingChanges, isPaymentNeeded, type BookingEvent } from './booking-transitions.js';
+import { releaseSeats } from './seat-repository.js';
 
 function listReconciliations({ before, after }: BookingTransition): Reconciliation[] {
   const { paymentId } = before;

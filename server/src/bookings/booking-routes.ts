@@ -38,7 +38,7 @@ export const bookingRoutes = [
     method: 'get',
     path: '/me/bookings',
     operationId: 'listMyBookings',
-    summary: "Lists the caller's bookings: upcoming soonest first, past latest first",
+    summary: "Lists the caller's bookings: earliest first, or latest first for past",
     tags: ['Bookings'],
     query: myBookingsQuerySchema,
     response: bookingPageSchema,

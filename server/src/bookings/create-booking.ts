@@ -1,22 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { getPaymentDeadline } from '../classes/booking-summary.js';
 import { getVisibleClass } from '../classes/class-access.js';
 import { findActiveBooking } from '../classes/class-booking-repository.js';
 import { assertPaymentMethodAvailable } from '../classes/class-payment-methods.js';
 import type { ClassRow } from '../classes/class-repository.js';
 import { findBookingRefusal } from '../classes/class-rules.js';
 import type { AppContext } from '../context.js';
-import { runInTransaction, type Transaction } from '../database/queries.js';
 import { ApiError, createValidationError } from '../http/api-error.js';
-import { enqueueJob } from '../jobs/job.js';
 import type { PaymentMethod } from '../money/payment-methods.js';
-import { createNotifications } from '../notifications/create-notifications.js';
-import { expirePendingBookingJob } from './booking-jobs.js';
-import { getRecipients } from './booking-notifications.js';
-import { reserveSeat, type BookingRow } from './booking-repository.js';
+import type { BookingRow } from './booking-repository.js';
 import type { Booking, NewBooking } from './booking-schemas.js';
 import { buildBooking } from './booking-service.js';
 import { createInitialState } from './booking-transitions.js';
+import { isDuplicateBookingError, reserveSeat } from './seat-repository.js';
 
 async function assertBookable(
   { pool, paymentProviders }: AppContext,
@@ -50,24 +45,6 @@ function selectPaymentMethod(
   return paymentMethod;
 }
 
-/** Returns the new enrolledCount, or null when the class changed after it was read. */
-async function storeBooking(transaction: Transaction, booking: BookingRow): Promise<number | null> {
-  const seat = await reserveSeat(transaction, booking);
-  if (!seat) return null;
-  if (seat.isDuplicate) {
-    throw new ApiError('already_booked', `Student has an active booking of ${booking.classId}`);
-  }
-
-  if (booking.status === 'pending_payment') {
-    const runAt = getPaymentDeadline(booking.createdAt);
-    await enqueueJob(transaction, expirePendingBookingJob, { bookingId: booking.id }, { runAt });
-  } else {
-    const { teacher } = getRecipients(booking);
-    await createNotifications(transaction, [{ ...teacher, type: 'booking_new' }]);
-  }
-  return seat.enrolledCount;
-}
-
 /**
  * Checks the rules without a lock, so that students of one class wait only for each other's writes.
  * When the class fills or changes in between, nothing is written and the checks run again.
@@ -95,9 +72,13 @@ export async function createBooking(
     meetingUrl: yogaClass.meetingUrl,
     classRevision: yogaClass.revision,
   };
-  const enrolledCount = await runInTransaction(context.pool, (transaction) =>
-    storeBooking(transaction, booking),
-  );
-  if (enrolledCount === null) return createBooking(context, userId, classId, input);
-  return buildBooking(booking, { ...yogaClass, enrolledCount }, now);
+  const seat = await reserveSeat(context.pool, booking).catch((error: unknown) => {
+    if (!isDuplicateBookingError(error)) throw error;
+    throw new ApiError(
+      'already_booked',
+      `User ${userId} has an active booking of class ${classId}`,
+    );
+  });
+  if (!seat) return createBooking(context, userId, classId, input);
+  return buildBooking(booking, { ...yogaClass, enrolledCount: seat.enrolledCount }, now);
 }

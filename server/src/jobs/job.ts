@@ -53,10 +53,14 @@ export async function enqueueJobs<Payload>(
   payloads: Payload[],
 ): Promise<void> {
   if (payloads.length === 0) return;
+  const now = new Date();
+  const jobSpecs = payloads.map((payload) => ({ identifier: job.name, payload, run_at: now }));
   await executeStatement(
     database,
-    `SELECT count(graphile_worker.add_job($1, payload, run_at => $3))
-     FROM json_array_elements($2) AS payload`,
-    [job.name, JSON.stringify(payloads), new Date()],
+    `SELECT count(*)
+     FROM graphile_worker.add_jobs(
+       ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1))
+     )`,
+    [JSON.stringify(jobSpecs)],
   );
 }

@@ -35,11 +35,13 @@ describe('POST /bookings/{bookingId}/cancel', () => {
     expect(response.body.code).toBe('cancellation_deadline_passed');
   });
 
-  it('releases one seat when the request is sent three times concurrently', async () => {
+  it('releases one seat when the request is sent 10 times concurrently', async () => {
     const { student, yogaClass, booking } = await createBookedClass();
     await createTestBooking(await createTestStudent(), yogaClass);
 
-    await Promise.all([1, 2, 3].map(() => postCancellation(student, booking).expect(200)));
+    await Promise.all(
+      Array.from({ length: 10 }, () => postCancellation(student, booking).expect(200)),
+    );
 
     expect((await fetchClass(student, yogaClass)).enrolledCount).toBe(1);
   });

@@ -56,7 +56,14 @@ describe('POST /classes/{classId}/bookings', () => {
   it('notifies the teacher of a confirmed booking', async () => {
     const { teacher, booking } = await createBookedClass();
 
-    expect(await fetchNotifications(teacher, 'booking_new')).toMatchObject([{ refId: booking.id }]);
+    await server.runDueJobs();
+
+    expect(await fetchNotifications(teacher, 'booking_new')).toMatchObject([
+      { booking: { id: booking.id }, class: { id: booking.classId } },
+    ]);
+    expect(server.sentPushes).toEqual([
+      { userId: teacher.id, type: 'booking_new', refId: booking.id },
+    ]);
   });
 
   it.each([
