@@ -55,7 +55,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: [...PHONE_FILES, 'dev/**/*.{ts,tsx}'],
+    files: [...PHONE_FILES, 'dev/**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     extends: [tseslint.configs.strictTypeChecked, reactHooks.configs.flat.recommended],
     languageOptions: {

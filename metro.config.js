@@ -1,5 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const isReleaseBuild = process.env.NODE_ENV === 'production';
+if (isReleaseBuild && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error('A release build needs an https EXPO_PUBLIC_API_URL; see .env.example');
+}
+
 const config = getDefaultConfig(__dirname);
 
 config.transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');

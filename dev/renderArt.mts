@@ -1,12 +1,16 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 
-// Renders the bitmaps that are committed beside their SVG sources.
+// Renders the committed bitmaps from their SVG sources.
 const COVERS_DIRECTORY = 'src/assets/covers';
-const IOS_ICON_PATH = 'ios/Tadasa/Images.xcassets/AppIcon.appiconset/AppIcon.png';
+const IOS_ASSETS_DIRECTORY = 'ios/Tadasa/Images.xcassets';
+const ICON_PATH = 'src/assets/app-icon.svg';
 /** Welcome shows a cover 420 points high, at three pixels a point. */
 const COVER_HEIGHT_PIXELS = 1260;
 const IOS_ICON_PIXELS = 1024;
+const LAUNCH_LOGO_PIXELS = 360;
+/** For Android 7. Later versions draw the adaptive icon from vectors. */
+const ANDROID_ICON_PIXELS = { mdpi: 48, hdpi: 72, xhdpi: 96, xxhdpi: 144, xxxhdpi: 192 };
 
 for (const fileName of await readdir(COVERS_DIRECTORY)) {
   if (!fileName.endsWith('.svg')) continue;
@@ -18,4 +22,16 @@ for (const fileName of await readdir(COVERS_DIRECTORY)) {
 }
 
 // The App Store refuses an icon with an alpha channel. Xcode derives every smaller size.
-await sharp('src/assets/app-icon.svg').resize(IOS_ICON_PIXELS).removeAlpha().toFile(IOS_ICON_PATH);
+await sharp(ICON_PATH)
+  .resize(IOS_ICON_PIXELS)
+  .removeAlpha()
+  .toFile(`${IOS_ASSETS_DIRECTORY}/AppIcon.appiconset/AppIcon.png`);
+await sharp('src/assets/logo-mark.svg')
+  .resize(LAUNCH_LOGO_PIXELS)
+  .toFile(`${IOS_ASSETS_DIRECTORY}/LaunchLogo.imageset/LaunchLogo.png`);
+
+for (const [density, sizePixels] of Object.entries(ANDROID_ICON_PIXELS)) {
+  await sharp(ICON_PATH)
+    .resize(sizePixels)
+    .toFile(`android/app/src/main/res/mipmap-${density}/ic_launcher.png`);
+}

@@ -1,0 +1,11 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="288dp"
+    android:height="288dp"
+    android:viewportWidth="288"
+    android:viewportHeight="288">
+    <group android:scaleX="1.25" android:scaleY="1.25" android:translateX="84" android:translateY="84">
+        <path android:fillColor="#FF7043" android:pathData="M39.5,25a8.5,8.5 0,1 0,17 0a8.5,8.5 0,1 0,-17 0z" />
+        <path android:fillColor="#008272" android:pathData="M44.6,39.5Q48,35 51.4,39.5L65,58Q54,60 48,67Q42,60 31,58z" />
+        <path android:fillColor="#4C7360" android:pathData="M15,62Q37,59 46.5,76Q24,80 15,62zM81,62Q59,59 49.5,76Q72,80 81,62z" />
+    </group>
+</vector>
