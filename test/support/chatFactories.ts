@@ -30,7 +30,7 @@ export async function createTestChat() {
     student,
     teacher,
     path,
-    sendAs: (user, ...bodies: string[]) => sendMessages(user, id, ...bodies),
+    sendMessagesAs: (user, ...bodies: string[]) => sendMessages(user, id, ...bodies),
     listStoredMessages: async () => (await teacher.api.get(`/${path}/messages`)).items.reverse(),
   };
 }

@@ -64,7 +64,7 @@ describe('server restart', () => {
     const firstSocket = await connectSocket(student, firstProcess.url);
     firstSocket.emit('message:send', { tempId: 'temp-1', conversationId, body: 'Hello' });
     await waitForEvent(teacher.socket, 'message:new');
-    await firstProcess.stop('SIGKILL');
+    await firstProcess.stopProcess('SIGKILL');
     const socket = await connectSocket(student, (await startServerProcess()).url);
 
     const firstRetry = await emitMessage(socket, conversationId, 'Hello', 'temp-1');
@@ -89,7 +89,7 @@ describe('graceful shutdown', () => {
       'disconnect',
     );
 
-    const exitCode = await serverProcess.stop('SIGTERM');
+    const exitCode = await serverProcess.stopProcess('SIGTERM');
 
     expect([exitCode, await disconnection]).toEqual([0, 'transport close']);
   });

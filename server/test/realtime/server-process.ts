@@ -23,16 +23,16 @@ export async function startServerProcess() {
     },
   });
   const exit = once(childProcess, 'exit');
-  async function stop(signal: NodeJS.Signals) {
+  async function stopProcess(signal: NodeJS.Signals) {
     childProcess.kill(signal);
     const [exitCode] = await exit;
     return exitCode;
   }
-  onTestFinished(() => stop('SIGKILL'));
+  onTestFinished(() => stopProcess('SIGKILL'));
 
   for await (const line of createInterface(childProcess.stdout)) {
     const { msg, url } = JSON.parse(line);
-    if (msg === 'server started') return { url, stop };
+    if (msg === 'server started') return { url, stopProcess };
   }
   throw new Error('The server process exited before logging "server started"');
 }

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useSignOutMutation } from '../../services/api/generatedApi';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signedOut } from '../../store/sessionSlice';
+import { formatCount } from '../../utils/textFormat';
 import type { SheetProps } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Notice } from '../common/Notice';
 
 export function SignOutSheet(sheetProps: SheetProps): ReactElement {
   const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector((state) => state.sendQueue.length);
   const [endServerSession, { isLoading }] = useSignOutMutation();
 
   // The device forgets the token even when the server cannot be reached; unused, it expires.
@@ -25,6 +28,13 @@ export function SignOutSheet(sheetProps: SheetProps): ReactElement {
       dismissLabel="Stay signed in"
       isLoading={isLoading}
       onConfirm={signOut}
-    />
+    >
+      {unsentCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(unsentCount, 'unsent message')} will be deleted`}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -8,6 +8,8 @@ import type {
   ReadReceipt,
 } from '../api/generatedApi';
 
+export type SendResponse = MessageAcknowledgement | ErrorResponse;
+
 interface ServerEvents {
   'message:new': (message: Message) => void;
   'message:read': (receipt: ReadReceipt) => void;
@@ -15,10 +17,7 @@ interface ServerEvents {
 }
 
 interface ClientEvents {
-  'message:send': (
-    message: OutgoingMessage,
-    acknowledge: (response: MessageAcknowledgement | ErrorResponse) => void,
-  ) => void;
+  'message:send': (message: OutgoingMessage, acknowledge: (response: SendResponse) => void) => void;
 }
 
 export type ChatSocket = Socket<ServerEvents, ClientEvents>;

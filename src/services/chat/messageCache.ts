@@ -8,12 +8,15 @@ async function updateMessagePages(
   conversationId: string,
   updatePages: (pages: MessagePage[]) => void,
 ): Promise<void> {
-  const { updateQueryData, getRunningQueryThunk } = pagedApi.util;
-  const update = updateQueryData('listMessagePages', { conversationId }, ({ pages }) =>
-    updatePages(pages),
+  const update = pagedApi.util.updateQueryData(
+    'listMessagePages',
+    { conversationId },
+    ({ pages }) => updatePages(pages),
   );
   dispatch(update);
-  const runningQuery = dispatch(getRunningQueryThunk('listMessagePages', { conversationId }));
+  const runningQuery = dispatch(
+    pagedApi.util.getRunningQueryThunk('listMessagePages', { conversationId }),
+  );
   if (!runningQuery) return;
   await runningQuery;
   dispatch(update);

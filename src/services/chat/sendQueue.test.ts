@@ -26,11 +26,11 @@ function startTestQueue() {
   return {
     socket,
     emittedBodies,
-    stop: startSendQueue(store, socket),
-    enqueue: (body, conversationId = 'first') =>
+    stopQueue: startSendQueue(store, socket),
+    enqueueMessage: (body, conversationId = 'first') =>
       store.dispatch(messageQueued({ conversationId, body })),
     getStatuses: () => store.getState().sendQueue.map(({ status }) => status),
-    async acknowledge(response) {
+    async acknowledgeMessage(response) {
       resolveLastEmit(response);
       await jest.advanceTimersByTimeAsync(0);
     },
@@ -39,11 +39,11 @@ function startTestQueue() {
 
 it('emits the next message only after the previous one is acknowledged', async () => {
   const queue = startTestQueue();
-  queue.enqueue('First');
-  queue.enqueue('Second');
+  queue.enqueueMessage('First');
+  queue.enqueueMessage('Second');
   expect(queue.emittedBodies).toEqual(['First']);
 
-  await queue.acknowledge(ACKNOWLEDGEMENT);
+  await queue.acknowledgeMessage(ACKNOWLEDGEMENT);
 
   expect(queue.emittedBodies).toEqual(['First', 'Second']);
 });
@@ -51,7 +51,7 @@ it('emits the next message only after the previous one is acknowledged', async (
 it('keeps a message as sending while the socket is disconnected', async () => {
   const queue = startTestQueue();
   queue.socket.connected = false;
-  queue.enqueue('First');
+  queue.enqueueMessage('First');
 
   await jest.advanceTimersByTimeAsync(60_000);
 
@@ -63,7 +63,7 @@ it.each([
   [10_000, 'failed'],
 ])('after %i ms with no acknowledgement, has the status %s', async (elapsedMs, expectedStatus) => {
   const queue = startTestQueue();
-  queue.enqueue('First');
+  queue.enqueueMessage('First');
 
   await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -72,9 +72,9 @@ it.each([
 
 it("holds back only the failed message's conversation", async () => {
   const queue = startTestQueue();
-  queue.enqueue('First');
-  queue.enqueue('Same conversation');
-  queue.enqueue('Other conversation', 'second');
+  queue.enqueueMessage('First');
+  queue.enqueueMessage('Same conversation');
+  queue.enqueueMessage('Other conversation', 'second');
 
   await jest.advanceTimersByTimeAsync(10_000);
 
@@ -83,7 +83,7 @@ it("holds back only the failed message's conversation", async () => {
 
 it('resends a failed message when the socket reconnects', async () => {
   const queue = startTestQueue();
-  queue.enqueue('First');
+  queue.enqueueMessage('First');
   await jest.advanceTimersByTimeAsync(10_000);
 
   queue.socket.emit('connect');
@@ -93,8 +93,8 @@ it('resends a failed message when the socket reconnects', async () => {
 
 it('resends a rate-limited message after 15 seconds', async () => {
   const queue = startTestQueue();
-  queue.enqueue('First');
-  await queue.acknowledge({ code: 'rate_limited' });
+  queue.enqueueMessage('First');
+  await queue.acknowledgeMessage({ code: 'rate_limited' });
 
   await jest.advanceTimersByTimeAsync(15_000);
 
@@ -105,11 +105,11 @@ it.each(['validation_failed', 'forbidden'])(
   'continues past a message refused with %s and never resends it',
   async (code) => {
     const queue = startTestQueue();
-    queue.enqueue('Refused');
-    queue.enqueue('Next');
+    queue.enqueueMessage('Refused');
+    queue.enqueueMessage('Next');
 
-    await queue.acknowledge({ code });
-    await queue.acknowledge(ACKNOWLEDGEMENT);
+    await queue.acknowledgeMessage({ code });
+    await queue.acknowledgeMessage(ACKNOWLEDGEMENT);
     queue.socket.emit('connect');
 
     expect([queue.emittedBodies, queue.getStatuses()]).toEqual([['Refused', 'Next'], ['refused']]);
@@ -118,9 +118,9 @@ it.each(['validation_failed', 'forbidden'])(
 
 it('does not retry after it is stopped', async () => {
   const queue = startTestQueue();
-  queue.enqueue('First');
+  queue.enqueueMessage('First');
 
-  queue.stop();
+  queue.stopQueue();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(queue.getStatuses()).toEqual(['failed']);

@@ -7,7 +7,7 @@ import {
   type QueuedMessage,
 } from '../../store/sendQueueSlice';
 import type { ErrorCode } from '../api/generatedApi';
-import type { ChatSocket } from './chatSocket';
+import type { ChatSocket, SendResponse } from './chatSocket';
 
 const ACK_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 15_000;
@@ -38,6 +38,8 @@ export function startSendQueue(store: AppStore, socket: ChatSocket): () => void 
     const response = await socket
       .timeout(ACK_TIMEOUT_MS)
       .emitWithAck('message:send', { tempId, conversationId, body })
+      // socket.io-client types the result as `any` after `timeout`.
+      .then((acknowledgement: SendResponse) => acknowledgement)
       // A timeout or a disconnect. The server may have stored the message; `tempId` makes a retry safe.
       .catch(() => null);
 
@@ -64,7 +66,10 @@ export function startSendQueue(store: AppStore, socket: ChatSocket): () => void 
   }
 
   const unsubscribe = store.subscribe(emitNextMessage);
-  socket.on('connect', retryFailedMessages);
+  socket.on('connect', () => {
+    retryFailedMessages();
+    emitNextMessage();
+  });
   return () => {
     isStopped = true;
     clearTimeout(retryTimer);
