@@ -14,9 +14,14 @@ const PHONE_METRICS = {
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// The store of an unmounted app keeps its cache eviction timers, which would delay Jest's exit.
-const { setTimeout: setReferencedTimeout } = globalThis;
-globalThis.setTimeout = (...timerArguments) => setReferencedTimeout(...timerArguments).unref();
+// An unmounted app leaves timers behind, such as cache evictions. They must not outlive the file.
+const timers = [];
+const { setTimeout: setUntrackedTimeout } = globalThis;
+globalThis.setTimeout = (...timerArguments) => {
+  timers.push(setUntrackedTimeout(...timerArguments));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach(clearTimeout));
 
 beforeEach(async () => {
   // The server answers whenever it is ready, so updates cannot be wrapped in `act`.

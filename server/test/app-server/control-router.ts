@@ -10,6 +10,7 @@ export function createControlRouter(server: TestServer, setSystemTime: (time: Da
     },
     'set-time': ({ time }) => setSystemTime(new Date(time)),
     'run-due-jobs': () => server.runDueJobs(),
+    'start-provider-outage': () => server.provider.setFaults(() => 'outage'),
     'list-emails': () => server.sentEmails,
     'list-pushes': () => server.sentPushes,
     'list-push-tokens': () => server.registeredTokens,

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { BookingRefusal, ClassDetail } from '../../services/api/generatedApi';
 import { LabelButton } from '../common/LabelButton';
 import type { PaymentMethod } from './paymentMethods';
@@ -14,6 +15,7 @@ const LABEL_BY_REFUSAL: Partial<Record<BookingRefusal, string>> = {
 
 export function BookButton({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
   const { bookClass, isBooking } = useBookClass(yogaClass);
+  const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { bookingRefusal, priceMinor } = yogaClass;
 
@@ -28,6 +30,7 @@ export function BookButton({ yogaClass }: { yogaClass: ClassDetail }): ReactElem
     <>
       <LabelButton
         label="Book"
+        isDisabled={!isOnline}
         isLoading={isBooking}
         onPress={priceMinor === 0 ? bookClass : () => setIsSheetVisible(true)}
       />

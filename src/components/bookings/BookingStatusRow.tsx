@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { TextLink } from '../common/TextLink';
+import { FinishPaymentButton } from '../payments/FinishPaymentButton';
 import { getPaymentTag, TAG_BY_BOOKING_STATUS } from './bookingTags';
 import { CancelBookingSheet } from './CancelBookingSheet';
 
@@ -15,29 +16,34 @@ export function BookingStatusRow({ booking }: { booking: Booking }): ReactElemen
   const [isCancelVisible, setIsCancelVisible] = useRecyclingState(false, [booking.id]);
   const paymentTag = getPaymentTag(booking);
   return (
-    <Row gap="md">
-      <Row flex={1} gap="sm" wrap>
-        <StatusTag {...TAG_BY_BOOKING_STATUS[booking.status]} />
-        {paymentTag && <StatusTag {...paymentTag} />}
-      </Row>
-      {booking.canCancel ? (
-        <TextLink
-          label="Cancel"
-          accessibilityLabel={`Cancel ${booking.class.title}`}
-          onPress={() => setIsCancelVisible(true)}
+    <>
+      <Row gap="md">
+        <Row flex={1} gap="sm" wrap>
+          <StatusTag {...TAG_BY_BOOKING_STATUS[booking.status]} />
+          {paymentTag && <StatusTag {...paymentTag} />}
+        </Row>
+        {booking.canCancel ? (
+          <TextLink
+            label="Cancel"
+            accessibilityLabel={`Cancel ${booking.class.title}`}
+            onPress={() => setIsCancelVisible(true)}
+          />
+        ) : (
+          <AppText variant="label">
+            {booking.amountMinor === 0
+              ? 'Free'
+              : formatMinorAmount(booking.amountMinor, booking.currency)}
+          </AppText>
+        )}
+        <CancelBookingSheet
+          booking={booking}
+          isVisible={isCancelVisible}
+          onClose={() => setIsCancelVisible(false)}
         />
-      ) : (
-        <AppText variant="label">
-          {booking.amountMinor === 0
-            ? 'Free'
-            : formatMinorAmount(booking.amountMinor, booking.currency)}
-        </AppText>
+      </Row>
+      {booking.status === 'pending_payment' && (
+        <FinishPaymentButton bookingId={booking.id} size="compact" />
       )}
-      <CancelBookingSheet
-        booking={booking}
-        isVisible={isCancelVisible}
-        onClose={() => setIsCancelVisible(false)}
-      />
-    </Row>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import { useCreateBookingMutation, type ClassSummary } from '../../services/api/generatedApi';
 import { showErrorToast } from '../common/Toast';
+import { useCheckout } from '../payments/useCheckout';
 import type { PaymentMethod } from './paymentMethods';
 
 export interface ClassBooking {
@@ -12,17 +13,21 @@ export interface ClassBooking {
 export function useBookClass({ id, priceMinor, currency }: ClassSummary): ClassBooking {
   const navigation = useMainNavigation();
   const [createBooking, { isLoading }] = useCreateBookingMutation();
+  const { openCheckout, isOpening } = useCheckout();
 
   async function bookClass(paymentMethod?: PaymentMethod): Promise<void> {
     const body = { paymentMethod, expectedPriceMinor: priceMinor, expectedCurrency: currency };
     const { data: booking, error } = await createBooking({ classId: id, body });
-    if (error)
+    if (error) {
       showErrorToast(
         error.code === 'class_full' ? 'Class just filled' : 'We couldn’t book this class',
         error,
       );
-    else navigation.navigate('Booking', { bookingId: booking.id });
+      return;
+    }
+    if (booking.status === 'pending_payment') await openCheckout(booking.id);
+    navigation.navigate('Booking', { bookingId: booking.id });
   }
 
-  return { bookClass, isBooking: isLoading };
+  return { bookClass, isBooking: isLoading || isOpening };
 }

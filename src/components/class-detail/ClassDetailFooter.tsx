@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { BookingSummary, ClassDetail } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
@@ -9,9 +10,11 @@ import { BookButton } from '../bookings/BookButton';
 import { CancelBookingSheet } from '../bookings/CancelBookingSheet';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { IconLabel } from '../common/IconLabel';
 import { LabelButton } from '../common/LabelButton';
 import { Column, Row } from '../common/Layout';
 import { StickyFooter } from '../common/StickyFooter';
+import { FinishPaymentButton } from '../payments/FinishPaymentButton';
 
 function PriceLabel({
   yogaClass: { priceMinor, currency },
@@ -54,6 +57,8 @@ function MainAction({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
         onPress={() => navigation.navigate('Enrollments', params, { pop: true })}
       />
     );
+  const { myBooking } = yogaClass;
+  if (myBooking) return <FinishPaymentButton bookingId={myBooking.id} />;
   return <BookButton yogaClass={yogaClass} />;
 }
 
@@ -95,9 +100,13 @@ function BookedStatus({
 }
 
 export function ClassDetailFooter({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
+  const isOnline = useIsOnline();
   return (
     <StickyFooter>
-      {yogaClass.myBooking ? (
+      {!isOnline && yogaClass.canBook && (
+        <IconLabel icon="cloud-offline-outline" label="You’re offline. Connect to book." />
+      )}
+      {yogaClass.myBooking && yogaClass.myBooking.status !== 'pending_payment' ? (
         <BookedStatus yogaClass={yogaClass} booking={yogaClass.myBooking} />
       ) : (
         <Row wrap style={styles.priceRow}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
+import { useGetPayoutsQuery } from '../../services/api/generatedApi';
 import { createStyleHook } from '../../theme/theme';
 import { parseAmount } from '../../utils/parseAmount';
 import { APPEARANCE_BY_METHOD, PAYMENT_METHODS } from '../bookings/paymentMethods';
@@ -11,23 +11,27 @@ import { ErrorText } from '../common/ErrorText';
 import { LabelButton } from '../common/LabelButton';
 import { ListCard } from '../common/ListCard';
 import { Section } from '../common/Section';
-import { getReadyPaymentMethods } from '../payouts/readyPaymentMethods';
 import type { ClassFormValues } from './classFormSchema';
 import { useClassField } from './useClassField';
 
 export function PaymentMethodFields(): ReactElement | null {
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const readyMethods = getReadyPaymentMethods(useCurrentUser().teacherProfile);
+  const { data: payouts } = useGetPayoutsQuery();
   const { control } = useFormContext<ClassFormValues>();
   const [price, currency] = useWatch({ control, name: ['price', 'currency'] });
   const { value: selectedMethods, onChange, error } = useClassField('paymentMethods');
-  if (parseAmount(price, currency).amountMinor === 0) return null;
+  if (!payouts || parseAmount(price, currency).amountMinor === 0) return null;
+
+  const { offeredMethods, readyMethods } = payouts;
+  const listedMethods = PAYMENT_METHODS.filter(
+    (method) => offeredMethods.includes(method) || selectedMethods.includes(method),
+  );
 
   return (
     <Section title="Payment methods accepted">
       <ListCard style={error !== undefined && styles.invalid}>
-        {PAYMENT_METHODS.map((method) => (
+        {listedMethods.map((method) => (
           <CheckboxRow
             key={method}
             {...APPEARANCE_BY_METHOD[method]}
@@ -47,7 +51,7 @@ export function PaymentMethodFields(): ReactElement | null {
       <AppText variant="footnote" color="textSecondary">
         Students pay exactly your price. Card and PayPal processing fees come out of it.
       </AppText>
-      {readyMethods.length < PAYMENT_METHODS.length && (
+      {readyMethods.length < offeredMethods.length && (
         <LabelButton
           label="Set up payouts"
           variant="tint"

@@ -1,4 +1,4 @@
-import type { ClassDetail, NewClass, User } from '../../services/api/generatedApi';
+import type { ClassDetail, NewClass, Payouts } from '../../services/api/generatedApi';
 import { getDeviceDate } from '../../utils/dateFormat';
 import { getDeviceTimeZone } from '../../utils/deviceLocale';
 import { createGeoPoint } from '../../utils/geoPoint';
@@ -6,10 +6,9 @@ import { formatAmountInput } from '../../utils/money';
 import { parseAmount } from '../../utils/parseAmount';
 import { getDeviceCurrency } from '../../utils/timeZones';
 import { addCalendarDays, convertToInstant, convertToWallTime } from '../../utils/wallTime';
-import { getReadyPaymentMethods } from '../payouts/readyPaymentMethods';
 import type { ClassFormValues } from './classFormSchema';
 
-export function createDefaultFormValues(teacher: User): ClassFormValues {
+export function createDefaultFormValues(payouts: Payouts): ClassFormValues {
   return {
     coverPhoto: null,
     title: '',
@@ -28,7 +27,7 @@ export function createDefaultFormValues(teacher: User): ClassFormValues {
     capacity: '12',
     price: '',
     currency: getDeviceCurrency(),
-    paymentMethods: getReadyPaymentMethods(teacher.teacherProfile),
+    paymentMethods: payouts.readyMethods,
   };
 }
 

@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { CoverArt, type CoverArtName } from './CoverArt';
 import { Disc } from './Disc';
 import { EntranceView } from './EntranceView';
-import { Icon, type IconName } from './Icon';
+import { IconHalo, type IconHaloProps } from './IconHalo';
 import { Column, Row } from './Layout';
 
 interface StateViewProps {
   /** Art for an empty state, an icon for a failure. */
-  illustration: CoverArtName | { icon: IconName; tone: Tone };
+  illustration: CoverArtName | IconHaloProps;
   title: string;
   message: string;
   /** Buttons for the next step. */
@@ -31,11 +30,7 @@ export function StateView({
           <CoverArt name={illustration} />
         </Disc>
       ) : (
-        <Disc size={120} color={`${illustration.tone}Tint`}>
-          <Disc size={80} color="surface">
-            <Icon name={illustration.icon} size={38} color={`${illustration.tone}Foreground`} />
-          </Disc>
-        </Disc>
+        <IconHalo {...illustration} />
       )}
       <Column gap="sm" align="center">
         <AppText role="heading" variant="title" align="center">

@@ -1,39 +1,28 @@
-import { useState, type ReactElement } from 'react';
-import { useCurrentUser } from '../../contexts/CurrentUserContext';
-import { useUpdateTeacherProfileMutation } from '../../services/api/generatedApi';
-import { APPEARANCE_BY_METHOD } from '../bookings/paymentMethods';
+import type { ReactElement } from 'react';
+import { useGetPayoutsQuery } from '../../services/api/generatedApi';
+import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
-import { SwitchRow } from '../common/SwitchRow';
-import { showErrorToast } from '../common/Toast';
-
-function CashRow(): ReactElement {
-  const { teacherProfile } = useCurrentUser();
-  const [acceptsCash, setAcceptsCash] = useState(teacherProfile.acceptsCash);
-  const [updateTeacherProfile] = useUpdateTeacherProfileMutation();
-
-  async function saveAcceptsCash(value: boolean): Promise<void> {
-    setAcceptsCash(value);
-    const { error } = await updateTeacherProfile({ body: { acceptsCash: value } });
-    if (!error) return;
-    setAcceptsCash(!value);
-    showErrorToast('Cash wasn’t changed', error);
-  }
-
-  return (
-    <SwitchRow
-      {...APPEARANCE_BY_METHOD.cash}
-      description="Students pay at class"
-      value={acceptsCash}
-      onChange={saveAcceptsCash}
-    />
-  );
-}
+import { ListRow } from '../common/ListRow';
+import { CashRow } from './CashRow';
+import { PayPalRow } from './PayPalRow';
+import { StripeRow } from './StripeRow';
 
 /** Each change is saved at once. */
 export function PayoutMethods(): ReactElement {
+  const { data: payouts, isError, refetch } = useGetPayoutsQuery();
   return (
-    <ListCard>
-      <CashRow />
-    </ListCard>
+    <>
+      <ListCard>
+        {!payouts && isError && (
+          <ListRow icon="refresh" tone="warning" title="Reload card and PayPal" onPress={refetch} />
+        )}
+        {payouts?.offeredMethods.includes('card') && <StripeRow payouts={payouts} />}
+        {payouts?.offeredMethods.includes('paypal') && <PayPalRow />}
+        <CashRow />
+      </ListCard>
+      <AppText variant="footnote" color="textSecondary">
+        Card and PayPal processing fees come out of your price.
+      </AppText>
+    </>
   );
 }

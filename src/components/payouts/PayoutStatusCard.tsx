@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
+import { useGetPayoutsQuery } from '../../services/api/generatedApi';
 import { APPEARANCE_BY_METHOD } from '../bookings/paymentMethods';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -10,13 +10,13 @@ import { LabelButton } from '../common/LabelButton';
 import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { Touchable } from '../common/Touchable';
-import { getReadyPaymentMethods } from './readyPaymentMethods';
 
-export function PayoutStatusCard(): ReactElement {
+export function PayoutStatusCard(): ReactElement | null {
   const navigation = useMainNavigation();
-  const readyMethods = getReadyPaymentMethods(useCurrentUser().teacherProfile);
+  const readyMethods = useGetPayoutsQuery().data?.readyMethods;
   const openPayouts = (): void => navigation.navigate('Payouts');
 
+  if (!readyMethods) return null;
   if (readyMethods.length === 0) {
     return (
       <Card gap="lg">
