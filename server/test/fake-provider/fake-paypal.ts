@@ -17,7 +17,7 @@ const ERROR_NAME_BY_STATUS = {
 };
 
 type CaptureStatus = 'COMPLETED' | 'PENDING' | 'DECLINED';
-export type CaptureOutcome = CaptureStatus | 'INSTRUMENT_DECLINED';
+type CaptureOutcome = CaptureStatus | 'INSTRUMENT_DECLINED';
 
 export interface FakeOrder extends Money {
   id: string;

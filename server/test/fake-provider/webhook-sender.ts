@@ -1,4 +1,4 @@
-export interface Webhook {
+interface Webhook {
   type: string;
   path: string;
   payload: object;

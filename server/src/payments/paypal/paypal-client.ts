@@ -6,7 +6,7 @@ const TOKEN_EXPIRY_MARGIN_SECONDS = 60;
 const RETRYABLE_CLIENT_STATUSES = [408, 409, 429];
 
 /** A success, or a refusal that PayPal would repeat. */
-export interface PaypalResponse {
+interface PaypalResponse {
   isSuccess: boolean;
   status: number;
   body: unknown;
