@@ -1,5 +1,6 @@
 import { getUnixTime } from 'date-fns';
 import type { Pool } from 'pg';
+import { ConfigError } from '../src/config.js';
 import { queryRows } from '../src/database/queries.js';
 import { convertToStripeAmount } from '../src/money/stripe-amounts.js';
 import { PAYMENT_COLUMNS, type Payment } from '../src/payments/payment-repository.js';
@@ -54,12 +55,20 @@ async function restoreState(provider: FakeProvider, pool: Pool): Promise<void> {
   for (const payment of payments) restorePayment(provider, payment);
 }
 
-/** Starts the fake provider, whose pages a browser reaches by the API's host name. */
+/** Starts the fake provider on PORT + 1. A browser reaches its pages by the API's host name. */
 export async function startDevPaymentProvider(
   pool: Pool,
   { HOST, PORT, PUBLIC_URL }: ReturnType<typeof readDevConfig>,
 ): Promise<FakeProvider> {
-  const provider = await startFakeProvider(HOST, PUBLIC_URL && new URL(PUBLIC_URL).hostname);
+  const providerPort = PORT + 1;
+  const pagesHostname = PUBLIC_URL && new URL(PUBLIC_URL).hostname;
+  const provider = await startFakeProvider(HOST, providerPort, pagesHostname).catch(
+    (error: unknown) => {
+      throw new ConfigError(
+        `The fake payment provider cannot listen on PORT + 1 (${String(error)})`,
+      );
+    },
+  );
   provider.webhooks.serverUrl = `http://${HOST}:${PORT}`;
   await restoreState(provider, pool);
   return provider;

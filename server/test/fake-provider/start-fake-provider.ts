@@ -21,17 +21,21 @@ const parseJsonBody = express.json({
 });
 
 /**
- * Serves the parts of Stripe and PayPal that the adapters use, on a free port of `host`.
+ * Serves the parts of Stripe and PayPal that the adapters use. `requestedPort` 0 selects a free port.
  * `pagesHostname` is the name by which a browser reaches it.
  */
-export async function startFakeProvider(host = '127.0.0.1', pagesHostname = host) {
+export async function startFakeProvider(
+  host = '127.0.0.1',
+  requestedPort = 0,
+  pagesHostname = host,
+) {
   const webhooks = new WebhookSender();
   const stripe = new FakeStripe(webhooks);
   const paypal = new FakePaypal(webhooks);
   const { middleware: monitorRequest, requests, setFaults } = createApiMonitor();
 
   const app = express();
-  const httpServer = app.listen(0, host);
+  const httpServer = app.listen(requestedPort, host);
   await once(httpServer, 'listening');
   const { port } = httpServer.address() as AddressInfo;
   const apiUrl = `http://${host}:${port}`;
