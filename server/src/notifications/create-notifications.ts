@@ -55,10 +55,16 @@ export async function createNotifications(
        )
        ON CONFLICT (user_id, ref_id) WHERE type = 'message'
        DO UPDATE SET message_id = excluded.message_id, read = false, created_at = excluded.created_at
-       RETURNING id
+       RETURNING id, created_at
+     ),
+     job_specs AS (
+       SELECT $3::text AS identifier, json_build_object('notificationId', id) AS payload, created_at AS run_at
+       FROM inserted
      )
-     SELECT count(graphile_worker.add_job($3, json_build_object('notificationId', id), run_at => $2))
-     FROM inserted`,
+     SELECT count(*)
+     FROM graphile_worker.add_jobs(
+       ARRAY(SELECT json_populate_record(NULL::graphile_worker.job_spec, to_json(job_specs)) FROM job_specs)
+     )`,
     [JSON.stringify(rows), now, deliverNotificationJob.name],
   );
 }
