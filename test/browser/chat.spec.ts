@@ -9,6 +9,7 @@ import {
 } from '../support/browserFixtures';
 import { createTestChat } from '../support/chatFactories';
 import { createTestClass, createTestStudent, createTestTeacher } from '../support/factories';
+import { runControlAction } from '../support/testServer';
 
 test('a student and a teacher chat live', async ({ page: studentPage, browser }) => {
   const teacher = await createTestTeacher();
@@ -20,7 +21,9 @@ test('a student and a teacher chat live', async ({ page: studentPage, browser })
 
   await clickButton(studentPage, 'Chat with Inés Ferrer');
   await sendChatMessage(studentPage, 'Is it fine for a beginner?');
-  await clickButton(teacherPage, /^Maya Okafor · 1 unread.*beginner/);
+  await expect(teacherPage.getByLabel(/^Maya Okafor · 1 unread.*beginner/)).toBeVisible();
+  await runControlAction('run-due-jobs');
+  await clickButton(teacherPage, /^New message/);
   await sendChatMessage(teacherPage, 'Of course!');
 
   await expect(getVisibleText(studentPage, / · read$/)).toBeVisible();

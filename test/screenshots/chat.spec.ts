@@ -60,7 +60,8 @@ test('empty states, a toast and the longest texts', async ({ page }) => {
   );
   await runControlAction('run-due-jobs');
   await captureScreen(page, 'chats-toast', 'New message');
-  await page.getByText('New message').click();
+  await page.getByText('New message').waitFor({ state: 'hidden' });
+  await clickButton(page, /^Maximiliana/);
   await fillField(page, 'Message', 'Thank you. '.repeat(183));
   await captureScreen(page, 'conversation-too-long', /too long$/);
 });

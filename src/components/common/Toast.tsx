@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageOptions,
+} from 'react-native-flash-message';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage, type RequestError } from '../../services/api/errorMessages';
@@ -10,6 +14,7 @@ import { AppText } from './AppText';
 import { EntranceView } from './EntranceView';
 import { Icon } from './Icon';
 import { Column } from './Layout';
+import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4500;
 /** Clears a StickyFooter or the tab bar. */
@@ -36,22 +41,32 @@ export function showErrorToast(title: string, error: RequestError): void {
   showToast('danger', title, getErrorMessage(error));
 }
 
-function Toast({ message: { type, message, description } }: MessageComponentProps): ReactElement {
+/** FlashMessage's own press handling does not reach a custom MessageComponent. */
+function Toast({ message: options }: { message: MessageOptions }): ReactElement {
+  const { type, message, description } = options;
   const styles = useStyles();
   const kind = type === 'success' || type === 'danger' ? type : 'info';
+
+  function handlePress(): void {
+    hideMessage();
+    options.onPress?.();
+  }
+
   return (
-    <EntranceView style={styles.toast}>
-      <Icon name={ICON_BY_KIND[kind]} size={22} color="onInverse" />
-      <Column flex={1}>
-        <AppText variant="label" color="onInverse">
-          {message}
-        </AppText>
-        {description ? (
-          <AppText variant="footnote" color="onInverse" numberOfLines={4}>
-            {description}
+    <EntranceView>
+      <Touchable onPress={handlePress} style={styles.toast}>
+        <Icon name={ICON_BY_KIND[kind]} size={22} color="onInverse" />
+        <Column flex={1}>
+          <AppText variant="label" color="onInverse">
+            {message}
           </AppText>
-        ) : null}
-      </Column>
+          {description ? (
+            <AppText variant="footnote" color="onInverse" numberOfLines={4}>
+              {description}
+            </AppText>
+          ) : null}
+        </Column>
+      </Touchable>
     </EntranceView>
   );
 }
