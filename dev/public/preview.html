@@ -54,6 +54,7 @@
       <p>Sign-in codes appear in the terminal.</p>
       <label><input type="checkbox" name="offline" /> Offline</label>
       <label><input type="checkbox" name="locationDenied" /> Deny location</label>
+      <label><input type="checkbox" name="calendarDenied" /> Deny calendar</label>
     </form>
     <script>
       // stand-ins/previewSettings.ts reads these keys.

@@ -1,4 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceAdapters } from '../types/deviceAdapters';
+import { calendar } from './calendar';
+import { createCrashReporter } from './crashReporter';
+import { fileSharing } from './fileSharing';
 import { locationProvider } from './locationProvider';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeGradient } from './NativeGradient';
@@ -11,11 +15,15 @@ import { urlHandler } from './urlHandler';
 
 export const nativeAdapters: DeviceAdapters = {
   tokenStorage,
+  stateStorage: AsyncStorage,
   photoPicker,
   urlHandler,
   networkStatus,
   locationProvider,
   pushTokenSource,
+  calendar,
+  fileSharing,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   DateTimePicker: NativeDateTimePicker,
   Gradient: NativeGradient,
   MapView: NativeMapView,

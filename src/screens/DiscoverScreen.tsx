@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../components/common/Layout';
-import { OfflineBanner } from '../components/common/OfflineBanner';
 import { Screen } from '../components/common/Screen';
 import { TabHeader } from '../components/common/TabHeader';
 import { NotificationBell } from '../components/notifications/NotificationBell';
@@ -12,6 +11,7 @@ import { FilterChips } from '../components/search/FilterChips';
 import { FilterSheet } from '../components/search/FilterSheet';
 import { OriginButton } from '../components/search/OriginButton';
 import { OriginSheet } from '../components/search/OriginSheet';
+import { SavedResultsBanner } from '../components/search/SavedResultsBanner';
 import { SearchField } from '../components/search/SearchField';
 import { SearchResults } from '../components/search/SearchResults';
 import { useClassFilters } from '../hooks/useClassFilters';
@@ -45,7 +45,7 @@ export function DiscoverScreen(): ReactElement {
       >
         <SearchField activeFilterCount={activeFilters.length} onOpenFilters={openAllFilters} />
       </TabHeader>
-      <OfflineBanner />
+      <SavedResultsBanner />
       <Column gap="xxs" style={styles.filters}>
         <DaySelector
           options={dayOptions}

@@ -5,6 +5,7 @@ import { LabelButton } from '../components/common/LabelButton';
 import { Column } from '../components/common/Layout';
 import { ListCardItem } from '../components/common/ListCardItem';
 import { Notice } from '../components/common/Notice';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { PagedList } from '../components/common/PagedList';
 import { PlaceholderScreen } from '../components/common/PlaceholderScreen';
 import { Screen } from '../components/common/Screen';
@@ -72,6 +73,7 @@ export function EnrollmentsScreen({
           )
         }
       />
+      <OfflineBanner detail="Connect to make changes." />
       <PagedList
         query={query}
         items={enrollments}

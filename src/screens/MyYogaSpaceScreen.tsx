@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LabelButton } from '../components/common/LabelButton';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl } from '../components/common/SegmentedControl';
@@ -33,6 +34,7 @@ export function MyYogaSpaceScreen({ route, navigation }: TabScreenProps<'MySpace
           onChange={(value) => navigation.setParams({ role: value })}
         />
       </TabHeader>
+      <OfflineBanner detail="Showing what was last saved." />
       {role === 'student' && (
         <StudentHub
           period={period}

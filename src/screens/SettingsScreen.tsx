@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { version } from '../../package.json';
 import LogoMark from '../assets/logo-mark.svg';
+import { CalendarSettings } from '../components/calendar/CalendarSettings';
 import { AppText } from '../components/common/AppText';
 import { Row } from '../components/common/Layout';
 import { ListCard } from '../components/common/ListCard';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
         <Section title="Notifications">
           <NotificationToggles />
         </Section>
+        <CalendarSettings />
         <Section title="Account">
           <ListCard>
             <ListRow

@@ -1,5 +1,7 @@
-import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED } from 'redux-remember';
 import { api } from '../services/api/generatedApi';
+import { calendarSlice } from './calendarSlice';
 import { locationSlice } from './locationSlice';
 import { messageDraftsSlice } from './messageDraftsSlice';
 import { ownerIdSlice } from './ownerIdSlice';
@@ -17,13 +19,16 @@ const combinedReducer = combineSlices(
   searchPreferencesSlice,
   sendQueueSlice,
   messageDraftsSlice,
+  calendarSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
 /** The slices that survive a restart. */
 export const PERSISTED_KEYS: (keyof RootState)[] = [
+  'api',
   'ownerId',
+  'calendar',
   'searchPreferences',
   'sendQueue',
   'messageDrafts',
@@ -35,7 +40,15 @@ function isOwnerChange(state: RootState, action: UnknownAction): boolean {
   return api.endpoints.getMe.matchFulfilled(action) && action.payload.id !== state.ownerId;
 }
 
+function isRehydration(action: UnknownAction): action is PayloadAction<RootState> {
+  return action.type === REMEMBER_REHYDRATED;
+}
+
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && isRehydration(action)) {
+    // Of the API state only results are saved. Its `config` holds the current network status.
+    return { ...action.payload, api: { ...state.api, queries: action.payload.api.queries } };
+  }
   if (state && isOwnerChange(state, action)) {
     return combinedReducer({ api: state.api, session: state.session }, action);
   }

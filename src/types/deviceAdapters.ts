@@ -9,6 +9,11 @@ export interface TokenStorage {
   deleteToken: () => Promise<void>;
 }
 
+export interface StateStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
+
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotoPickerResult =
@@ -48,6 +53,39 @@ export interface LocationProvider {
   openSettings: () => Promise<void>;
 }
 
+export interface CalendarEvent {
+  title: string;
+  startsAt: string;
+  endsAt: string;
+  location: string;
+  notes: string;
+}
+
+/** The event functions reject without access, and when no calendar is writable. */
+export interface DeviceCalendar {
+  hasAccess: () => Promise<boolean>;
+  requestAccess: () => Promise<boolean>;
+  hasEvent: (eventId: string) => Promise<boolean>;
+  /** Creates an event, or updates the one with `eventId`. Returns its id. */
+  saveEvent: (event: CalendarEvent, eventId?: string) => Promise<string>;
+  removeEvent: (eventId: string) => Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface FileSharing {
+  /** Opens the share sheet. Dismissing it is not an error. */
+  shareFile: (file: SharedFile) => Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError: (error: unknown) => void;
+}
+
 export interface DateTimePickerProps {
   isVisible: boolean;
   title: string;
@@ -69,11 +107,15 @@ export interface GradientProps {
 /** Everything that needs a phone. The preview and the tests pass stand-ins. */
 export interface DeviceAdapters {
   tokenStorage: TokenStorage;
+  stateStorage: StateStorage;
   photoPicker: PhotoPicker;
   urlHandler: UrlHandler;
   networkStatus: NetworkStatus;
   locationProvider: LocationProvider;
   pushTokenSource: PushTokenSource;
+  calendar: DeviceCalendar;
+  fileSharing: FileSharing;
+  crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;
   MapView: ComponentType<MapViewProps>;

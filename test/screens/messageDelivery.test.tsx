@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createTestChat } from '../support/chatFactories';
 import { pressButton, pressTab, submitMessage } from '../support/interactions';
 import { renderAppAs } from '../support/renderApp';
+import { signInWithEmail } from '../support/signIn';
 
 const SEND_QUEUE_KEY = 'tadasa.v1.sendQueue';
 
@@ -74,8 +75,12 @@ it('sends queued messages in order after a restart, without opening the conversa
 
 it("does not send the previous user's queue from another user's session", async () => {
   const chat = await queueMessagesAndQuit('From Maya');
+  await chat.student.api.post('/auth/sign-out');
 
-  renderAppAs(chat.teacher, chat.path);
+  renderAppAs(chat.student);
+  await signInWithEmail(chat.teacher.email);
+  await pressTab(/Chats/);
+  await pressButton(/Maya Okafor/);
   await submitMessage('From Inés');
 
   await waitForStoredBodies(chat, ['Hello', 'From Inés']);

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, render } from '@testing-library/react-native';
+import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { milliseconds, type Duration } from 'date-fns';
+import { createRef } from 'react';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { createTestDevice } from './testDevice';
@@ -45,13 +47,25 @@ export function failRequests(isMatch, code = AxiosError.ERR_NETWORK) {
   return delayRequests(isMatch, () => Promise.reject(new AxiosError('Simulated failure', code)));
 }
 
+/** An unmounted app's store still receives late responses. Like an ended process, it saves none. */
+function createStateStorage(isRunning: () => boolean) {
+  return {
+    getItem: AsyncStorage.getItem,
+    setItem: async (key, value) => isRunning() && AsyncStorage.setItem(key, value),
+  };
+}
+
 /** Renders the whole app against the real server, and returns its device. */
 export function renderApp(device = createTestDevice()) {
   failRequests(() => !device.state.isOnline);
+  const rootRef = createRef();
+  device.adapters.stateStorage = createStateStorage(() => rootRef.current !== null);
   render(
-    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App apiUrl={getServerUrl()} adapters={device.adapters} />
-    </SafeAreaProvider>,
+    <View ref={rootRef}>
+      <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+        <App apiUrl={getServerUrl()} adapters={device.adapters} />
+      </SafeAreaProvider>
+    </View>,
   );
   return device;
 }
@@ -70,4 +84,12 @@ export async function setCurrentTime(time: Date) {
 
 export function advanceTime(duration: Duration) {
   return setCurrentTime(new Date(Date.now() + milliseconds(duration)));
+}
+
+/** Ends the app once the persisted slice `sliceName` contains `expectedText`. */
+export async function closeAppAfterSaving(sliceName: string, expectedText: string) {
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(`tadasa.v1.${sliceName}`)).toContain(expectedText),
+  );
+  screen.unmount();
 }

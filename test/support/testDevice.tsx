@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { useEffect } from 'react';
 import { AppState, Pressable, TextInput, View } from 'react-native';
+import { createMemoryCalendar } from '../../dev/stand-ins/memoryCalendar';
 import type { DeviceAdapters } from '../../src/types/deviceAdapters';
 
 export const LISBON_POSITION = { status: 'located', point: { lat: 38.7223, lng: -9.1393 } };
@@ -44,14 +45,21 @@ export function createTestDevice({
   position = LISBON_POSITION,
 } = {}) {
   const events = new EventEmitter();
-  const state = { token, position, isOnline: true, openedUrls: [] };
+  const state = {
+    token,
+    position,
+    isOnline: true,
+    hasCalendarAccess: true,
+    openedUrls: [],
+    sharedFiles: [],
+  };
 
   function subscribeToEvent(eventName: string, listener) {
     events.on(eventName, listener);
     return () => events.off(eventName, listener);
   }
 
-  const adapters: DeviceAdapters = {
+  const adapters: Omit<DeviceAdapters, 'stateStorage'> = {
     tokenStorage: {
       readToken: async () => state.token,
       writeToken: async (newToken) => void (state.token = newToken),
@@ -75,6 +83,9 @@ export function createTestDevice({
       openSettings: jest.fn(),
     },
     pushTokenSource: { getPushToken: jest.fn(async () => null) },
+    calendar: createMemoryCalendar(() => state.hasCalendarAccess),
+    fileSharing: { shareFile: async (file) => void state.sharedFiles.push(file) },
+    crashReporter: { reportError: jest.fn() },
     DateTimePicker: TestDateTimePicker,
     Gradient: () => null,
     MapView: TestMapView,

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useMainNavigation } from '../../navigation/useMainNavigation';
-import type { Booking } from '../../services/api/generatedApi';
+import { useGetClassQuery, type Booking } from '../../services/api/generatedApi';
 import { sizes, spacing } from '../../theme/metrics';
 import { formatInstant, getDeviceDate, getRelativeDayName } from '../../utils/dateFormat';
 import { getFirstName } from '../../utils/textFormat';
+import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { AttendButton } from '../classes/AttendButton';
 import { AppText } from '../common/AppText';
 import { Disc } from '../common/Disc';
@@ -36,6 +37,7 @@ function describeDay(startsAt: string): string {
 export function BookingConfirmation({ booking }: { booking: Booking }): ReactElement {
   const navigation = useMainNavigation();
   const user = useCurrentUser();
+  const { currentData: yogaClass } = useGetClassQuery({ classId: booking.classId });
   return (
     <Screen>
       <ScrollView bounces={false}>
@@ -59,6 +61,7 @@ export function BookingConfirmation({ booking }: { booking: Booking }): ReactEle
         <EntranceView style={styles.details}>
           <BookingReceipt booking={booking} />
           <Row gap="md" wrap>
+            {yogaClass && <AddToCalendarButton yogaClass={yogaClass} variant="tint" grow={1} />}
             <AttendButton yogaClass={booking.class} meetingUrl={booking.meetingUrl} grow={1} />
           </Row>
           <CancellationTerms

@@ -103,8 +103,11 @@ export function ClassDetailFooter({ yogaClass }: { yogaClass: ClassDetail }): Re
   const isOnline = useIsOnline();
   return (
     <StickyFooter>
-      {!isOnline && yogaClass.canBook && (
-        <IconLabel icon="cloud-offline-outline" label="You’re offline. Connect to book." />
+      {!isOnline && (
+        <IconLabel
+          icon="cloud-offline-outline"
+          label={`You’re offline. ${yogaClass.canBook ? 'Connect to book.' : 'Showing saved details.'}`}
+        />
       )}
       {yogaClass.myBooking && yogaClass.myBooking.status !== 'pending_payment' ? (
         <BookedStatus yogaClass={yogaClass} booking={yogaClass.myBooking} />

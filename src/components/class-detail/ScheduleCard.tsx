@@ -6,6 +6,7 @@ import { createStyleHook } from '../../theme/theme';
 import { getClassCity, getClassEnd, hasOtherLocalTime } from '../../utils/classTime';
 import { formatDuration, formatInstant, getTimeZoneCity } from '../../utils/dateFormat';
 import { getDeviceTimeZone } from '../../utils/deviceLocale';
+import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconLabel } from '../common/IconLabel';
@@ -73,6 +74,9 @@ export function ScheduleCard({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
           />
         )}
       </Row>
+      {yogaClass.status === 'published' && (
+        <AddToCalendarButton yogaClass={yogaClass} variant="text" />
+      )}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useClassFilters, useFilterArgs } from '../../hooks/useClassFilters';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSavedRadiusSearch } from '../../store/savedSearchSelectors';
 import { searchTextChanged } from '../../store/searchSlice';
 import { EMPTY_FILTERS, getActiveRadiusKm } from '../../utils/classFilters';
 import { ClassesByDayList } from '../classes/ClassesByDayList';
@@ -48,7 +49,9 @@ export function SearchResults({ onEditFilters, onEditOrigin }: SearchResultsProp
   const filterArgs = useFilterArgs();
   const origin = useSearchOrigin();
   const radiusKm = getActiveRadiusKm(filters);
-  if (radiusKm && !origin) return <MissingOriginState onEditOrigin={onEditOrigin} />;
+  const savedSearch = useAppSelector((state) => selectSavedRadiusSearch(state, radiusKm));
+  const center = origin?.source === 'city' ? origin.point : (savedSearch ?? origin?.point);
+  if (radiusKm && !center) return <MissingOriginState onEditOrigin={onEditOrigin} />;
 
   function clearFilters(): void {
     changeFilters(EMPTY_FILTERS);
@@ -59,7 +62,9 @@ export function SearchResults({ onEditFilters, onEditOrigin }: SearchResultsProp
     <ClassesByDayList
       // Other filters start a new list. A new text or device position updates this one in place.
       key={JSON.stringify([filters, radiusKm && origin?.cityName])}
-      queryArgs={radiusKm ? { ...filterArgs, ...origin?.point, radiusKm } : filterArgs}
+      queryArgs={
+        radiusKm ? { ...filterArgs, lat: center?.lat, lng: center?.lng, radiusKm } : filterArgs
+      }
       emptyState={
         <StateView
           illustration="stones"
