@@ -8,13 +8,29 @@ export const MAP_COLORS = {
   dark: { water: '#173F4A', land: '#222E2C', street: '#36443F' },
 };
 
+const ANTARCTICA_ID = '010';
 const MIN_STREET_ZOOM = 11;
 const STREET_PATH = 'M0 40h256M0 104h256M0 150h256M0 214h256M30 0v256M92 0v256M170 0v256M222 0v256';
 const AVENUE_PATH = 'M-8 264L264-8';
 
 // TypeScript widens the string literals of an imported JSON file.
 const topology = worldAtlas as unknown as Topology<{ countries: GeometryCollection }>;
-const countries = feature(topology, topology.objects.countries);
+const countries = feature(topology, topology.objects.countries).features.filter(
+  ({ id }) => id !== ANTARCTICA_ID,
+);
+
+/** A ring that crosses the antimeridian would be drawn as a stripe around the world. */
+function unwrapRing(ring: number[][]): void {
+  if (!ring.some(([lng = 0]) => lng > 170)) return;
+  for (const position of ring) {
+    const [lng = 0] = position;
+    if (lng < 0) position[0] = lng + 360;
+  }
+}
+
+for (const { geometry } of countries) {
+  if (geometry.type === 'MultiPolygon') geometry.coordinates.flat().forEach(unwrapRing);
+}
 
 /** Country outlines, covered at city zoom by a decorative street pattern. Nothing is downloaded. */
 export function createBaseMapLayer(scheme: keyof typeof MAP_COLORS): Leaflet.Layer {

@@ -18,8 +18,8 @@ import { pagedApi } from '../services/api/pagedApi';
 import { spacing } from '../theme/metrics';
 import { formatCount, getFirstName } from '../utils/textFormat';
 
-/** The scroll offset at which the avatar reaches the status bar. */
-const COLLAPSE_OFFSET = 24;
+/** The scroll offset at which the name reaches the back button. */
+const COLLAPSE_OFFSET = 64;
 
 function renderClass({ item }: { item: ClassSummary }): ReactElement {
   return <ClassListItem yogaClass={item} variant="teacher" />;
@@ -46,13 +46,14 @@ export function TeacherProfileScreen({
     );
   }
 
-  const refetch = (): Promise<unknown> =>
+  const firstName = getFirstName(teacher.displayName);
+  const refetchProfile = (): Promise<unknown> =>
     Promise.all([teacherQuery.refetch(), classesQuery.refetch()]);
   return (
     <Screen>
-      <OverlayHeader title="Teacher" isCollapsed={isCollapsed} buttonVariant="header" />
+      <OverlayHeader title={firstName} isCollapsed={isCollapsed} buttonVariant="header" />
       <PagedList
-        query={{ ...classesQuery, refetch }}
+        query={{ ...classesQuery, refetch: refetchProfile }}
         items={classes}
         renderItem={renderClass}
         onScroll={handleScroll}
@@ -70,7 +71,7 @@ export function TeacherProfileScreen({
           <StateView
             illustration="lotus"
             title="Nothing scheduled yet"
-            message={`${getFirstName(teacher.displayName)}’s next classes will appear here.`}
+            message={`${firstName}’s next classes will appear here.`}
           >
             <LabelButton
               label="Find other classes"

@@ -1,7 +1,7 @@
 import type { Bounds } from '../services/api/generatedApi';
 import type { GeoPoint, MapRegion } from '../types/map';
 
-const CITY_SPAN_DEGREES = 0.1;
+const CITY_SPAN_DEGREES = 0.05;
 const MIN_SPAN_DEGREES = 0.001;
 const MAX_LAT_SPAN_DEGREES = 90;
 /** Leaves the outermost markers clear of the screen's edges and of the controls over the map. */

@@ -18,14 +18,14 @@ import { SEASIDE_CLASS } from '../support/sampleContent';
 const LISBON_HOME = { homeCity: 'Lisbon, Portugal', homeLat: 38.7167, homeLng: -9.1333 };
 /** Title, category, start, priceMinor, lat and lng. */
 const LISBON_CLASSES = [
-  ['Midday Meditation', 'Meditation', '2027-06-08T11:30:00Z', 1200, 38.748, -9.125],
-  ['Golden Hour Hatha', 'Hatha', '2027-06-08T17:30:00Z', 1600, 38.729, -9.15],
-  ['Candlelight Yin', 'Yin', '2027-06-10T19:00:00Z', 1400, 38.729, -9.15],
-  ['Riverside Flow', 'Vinyasa', '2027-06-10T07:00:00Z', 2000, 38.7, -9.18],
-  ['Breath and Stillness', 'Breathwork', '2027-06-11T08:00:00Z', 0, 38.735, -9.1],
-  ['Mysore Mornings', 'Ashtanga', '2027-06-12T06:00:00Z', 1500, 38.755, -9.185],
-  ['Rooftop Vinyasa', 'Vinyasa', '2027-06-12T17:00:00Z', 1800, 38.711, -9.118],
-  ['Gentle Hatha', 'Hatha', '2027-06-13T09:00:00Z', 1400, 38.714, -9.114],
+  ['Midday Meditation', 'Meditation', '2027-06-08T11:30:00Z', 1200, 38.727, -9.1355],
+  ['Golden Hour Hatha', 'Hatha', '2027-06-08T17:30:00Z', 1600, 38.7175, -9.148],
+  ['Candlelight Yin', 'Yin', '2027-06-10T19:00:00Z', 1400, 38.7175, -9.148],
+  ['Riverside Flow', 'Vinyasa', '2027-06-10T07:00:00Z', 2000, 38.703, -9.163],
+  ['Breath and Stillness', 'Breathwork', '2027-06-11T08:00:00Z', 0, 38.7205, -9.123],
+  ['Mysore Mornings', 'Ashtanga', '2027-06-12T06:00:00Z', 1500, 38.7305, -9.1655],
+  ['Rooftop Vinyasa', 'Vinyasa', '2027-06-12T17:00:00Z', 1800, 38.7085, -9.132],
+  ['Gentle Hatha', 'Hatha', '2027-06-13T09:00:00Z', 1400, 38.71, -9.13],
 ];
 
 async function createLisbonClasses() {
@@ -151,7 +151,8 @@ test('Teacher Profile', async ({ page }) => {
   });
   await openApp(page, await createTestStudent(LISBON_HOME), `teachers/${teacher.id}`);
   await captureScreen(page, 'teacher-profile', /Sat,? 12 Jun$/);
-  await getVisibleText(page, '€340').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'About').hover();
+  await page.mouse.wheel(0, 300);
   await captureScreen(page, 'teacher-profile-scrolled', 'Upcoming classes');
 });
 

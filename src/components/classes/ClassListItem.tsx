@@ -55,7 +55,7 @@ export const ClassListItem = memo(function ClassListItem({
               {subtitle}
             </AppText>
           </Column>
-          <Row wrap style={styles.facts}>
+          <Row gap="sm" wrap>
             {format === 'online' ? (
               <IconLabel {...APPEARANCE_BY_FORMAT.online} />
             ) : (
@@ -86,6 +86,5 @@ export const ClassListItem = memo(function ClassListItem({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.md },
   cover: { width: 92, height: 92, borderRadius: radii.control },
-  facts: { columnGap: spacing.sm, rowGap: spacing.xxs },
   price: { marginLeft: 'auto' },
 });

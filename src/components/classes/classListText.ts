@@ -33,7 +33,7 @@ export function getClassListText(
     return {
       start: formatInstant(yogaClass.startsAt, 'shortDate', yogaClass.timeZone),
       startDetail: duration,
-      subtitle: joinDetails(formatClassTime(yogaClass), localStart),
+      subtitle: joinDetails(formatClassTime(yogaClass), localStart ?? yogaClass.categoryName),
     };
   }
   return {

@@ -57,7 +57,7 @@ export function ClusterMarker({ classCount }: { classCount: number }): ReactElem
   );
 }
 
-const useStyles = createStyleHook(({ colors, shadows }) => ({
+const useStyles = createStyleHook(({ colors, shadows, scheme }) => ({
   // Android draws a marker into a bitmap of its own size, so the padding holds the shadow and badge.
   target: { alignItems: 'center', padding: spacing.sm },
   pill: {
@@ -65,7 +65,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     paddingHorizontal: 11,
     borderRadius: radii.full,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: scheme === 'dark' ? colors.borderControl : colors.divider,
     backgroundColor: colors.surface,
     boxShadow: shadows.marker,
   },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { searchTextChanged } from '../../store/searchSlice';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -11,6 +11,7 @@ import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
 const LABEL = 'Search classes or teachers';
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
 const MAX_SEARCH_TEXT_LENGTH = 100;
 
 interface SearchFieldProps {
@@ -21,6 +22,7 @@ interface SearchFieldProps {
 export function SearchField({ activeFilterCount, onOpenFilters }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const searchText = useAppSelector((state) => state.search.text);
 
@@ -34,7 +36,7 @@ export function SearchField({ activeFilterCount, onOpenFilters }: SearchFieldPro
       <Icon name="search-outline" />
       <TextInput
         aria-label={LABEL}
-        placeholder={LABEL}
+        placeholder={width / fontScale < MIN_WIDTH_FOR_FULL_LABEL ? 'Class or teacher' : LABEL}
         value={searchText}
         onChangeText={(text) => dispatch(searchTextChanged(text))}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
