@@ -21,8 +21,9 @@ export function App(environment: AppEnvironment): ReactElement {
       <EnvironmentContext value={environment}>
         <Provider store={store}>
           <KeyboardProvider>
-            <RootNavigator />
-            <ToastHost />
+            <ToastHost>
+              <RootNavigator />
+            </ToastHost>
           </KeyboardProvider>
         </Provider>
       </EnvironmentContext>

@@ -10,7 +10,7 @@ export interface LayoutProps extends ViewProps {
 }
 
 export function Column({
-  gap = 'none',
+  gap,
   align,
   justify,
   flex,
@@ -19,7 +19,10 @@ export function Column({
 }: LayoutProps): ReactElement {
   return (
     <View
-      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify, flex }, style]}
+      style={[
+        { gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex },
+        style,
+      ]}
       {...viewProps}
     />
   );

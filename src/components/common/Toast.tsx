@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -7,8 +7,9 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterHeightContext } from '../../contexts/FooterHeightContext';
 import { getErrorMessage, type RequestError } from '../../services/api/errorMessages';
-import { radii, sizes } from '../../theme/metrics';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { AppText } from './AppText';
 import { EntranceView } from './EntranceView';
@@ -17,8 +18,7 @@ import { Column } from './Layout';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4500;
-/** Clears a StickyFooter or the tab bar. */
-const BOTTOM_CLEARANCE = 86;
+const TAB_BAR_HEIGHT = 55;
 
 const ICON_BY_KIND = {
   success: 'checkmark-circle',
@@ -71,17 +71,22 @@ function Toast({ message: options }: { message: MessageOptions }): ReactElement 
   );
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  const clearance = Math.max(TAB_BAR_HEIGHT, footerHeight - insets.bottom) + spacing.sm;
+  const bottom = Math.max(insets.bottom, keyboardHeight) + clearance;
   return (
-    <FlashMessage
-      position={{ bottom, left: sizes.screenPadding, right: sizes.screenPadding }}
-      animated={false}
-      duration={TOAST_DURATION_MS}
-      MessageComponent={Toast}
-    />
+    <>
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
+      <FlashMessage
+        position={{ bottom, left: sizes.screenPadding, right: sizes.screenPadding }}
+        animated={false}
+        duration={TOAST_DURATION_MS}
+        MessageComponent={Toast}
+      />
+    </>
   );
 }
 
