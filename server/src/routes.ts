@@ -13,6 +13,7 @@ import { paymentRoutes } from './payments/payment-routes.js';
 import { payoutRoutes } from './payments/payout-routes.js';
 import { webhookRoutes } from './payments/webhook-routes.js';
 import { photoRoutes } from './photos/photo-routes.js';
+import { seriesRoutes } from './series/series-routes.js';
 import { userRoutes } from './users/user-routes.js';
 
 export const routes: Route[] = [
@@ -26,6 +27,7 @@ export const routes: Route[] = [
   ...discoveryRoutes,
   ...categoryRoutes,
   ...classRoutes,
+  ...seriesRoutes,
   ...bookingRoutes,
   ...enrollmentRoutes,
   ...paymentRoutes,

@@ -2,7 +2,11 @@ import type { Transaction } from '../database/queries.js';
 import { enqueueJobs } from '../jobs/job.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { reconcilePaymentJob, type Reconciliation } from './booking-jobs.js';
-import { listTransitionNotifications, type BookingTransition } from './booking-notifications.js';
+import {
+  listTransitionNotifications,
+  mergeClassCancellations,
+  type BookingTransition,
+} from './booking-notifications.js';
 import { saveBookingStates, type BookingRow } from './booking-repository.js';
 import { getBookingChanges, isPaymentNeeded, type BookingEvent } from './booking-transitions.js';
 import { releaseSeats } from './seat-repository.js';
@@ -35,7 +39,8 @@ export async function applyEventToBookings(
     .map(({ after }) => after);
   await saveBookingStates(transaction, updatedBookings);
   await releaseSeats(transaction, newlyCancelledBookings);
-  await createNotifications(transaction, transitions.flatMap(listTransitionNotifications));
+  const notifications = transitions.flatMap(listTransitionNotifications);
+  await createNotifications(transaction, mergeClassCancellations(notifications));
   await enqueueJobs(transaction, reconcilePaymentJob, transitions.flatMap(listReconciliations));
   return updatedBookings;
 }

@@ -1,3 +1,4 @@
+import { groupByStudent } from '../classes/group-by-student.js';
 import type { NewNotification } from '../notifications/create-notifications.js';
 import type { BookingRow } from './booking-repository.js';
 import { getRefundDueMinor } from './booking-transitions.js';
@@ -83,4 +84,19 @@ export function listTransitionNotifications(transition: BookingTransition): NewN
     );
   }
   return notifications;
+}
+
+/** Of several classes cancelled together, a student is told once: of the first, with the count. */
+export function mergeClassCancellations(notifications: NewNotification[]): NewNotification[] {
+  const cancellations = notifications
+    .filter((notification) => notification.type === 'class_cancelled')
+    .map((notification) => ({ studentId: notification.userId, notification }));
+  const mergedCancellations = groupByStudent(cancellations).map((group) => ({
+    ...group[0].notification,
+    details: { classCount: group.length },
+  }));
+  return [
+    ...mergedCancellations,
+    ...notifications.filter(({ type }) => type !== 'class_cancelled'),
+  ];
 }

@@ -3,6 +3,7 @@ import { getClassDetail } from '../classes/class-detail-service.js';
 import { formatClassTime } from '../classes/class-emails.js';
 import { saveClassCancellation, type ClassRow } from '../classes/class-repository.js';
 import type { ClassDetail } from '../classes/class-schemas.js';
+import { groupByStudent } from '../classes/group-by-student.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Transaction } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
@@ -23,38 +24,50 @@ function describeRefund(booking: BookingRow): string {
   }
 }
 
+/** One email for each student, which lists each of their cancelled dates. */
 function buildCancellationEmails(
-  yogaClass: ClassRow,
+  classes: ClassRow[],
   reason: string,
   bookings: BookingRow[],
 ): UserEmail[] {
-  const sharedLines = [
-    `Your teacher cancelled ${yogaClass.title}.`,
-    '',
-    `When: ${formatClassTime(yogaClass)}`,
-    `Reason: ${reason}`,
-    '',
-  ];
-  return bookings.map((booking) => ({
-    userId: booking.studentId,
-    subject: `Class cancelled: ${yogaClass.title}`,
-    text: [...sharedLines, describeRefund(booking)].join('\n'),
-  }));
+  const cancellations = classes.flatMap((yogaClass) => {
+    const timeLine = `When: ${formatClassTime(yogaClass)}`;
+    return bookings
+      .filter(({ classId }) => classId === yogaClass.id)
+      .map((booking) => ({
+        studentId: booking.studentId,
+        title: yogaClass.title,
+        paragraph: `${timeLine}\n${describeRefund(booking)}`,
+      }));
+  });
+  return groupByStudent(cancellations).map((studentCancellations) => {
+    const [{ studentId, title }] = studentCancellations;
+    return {
+      userId: studentId,
+      subject: `Class cancelled: ${title}`,
+      text: [
+        `Your teacher cancelled ${title}.\nReason: ${reason}`,
+        ...studentCancellations.map(({ paragraph }) => paragraph),
+      ].join('\n\n'),
+    };
+  });
 }
 
-async function cancelLockedClass(
+/** `classes` are published and sorted by start. */
+export async function cancelLockedClasses(
   transaction: Transaction,
-  yogaClass: ClassRow,
+  classes: ClassRow[],
   reason: string,
   now: Date,
 ): Promise<void> {
-  await saveClassCancellation(transaction, yogaClass.id, reason, now);
-  const cancelledBookings = await applyEventToBookings(
-    transaction,
-    await listClassBookings(transaction, yogaClass.id),
-    { type: 'cancelled', cause: 'class_cancelled', reason },
-  );
-  const emails = buildCancellationEmails(yogaClass, reason, cancelledBookings);
+  const bookings = [];
+  for (const { id } of classes) {
+    await saveClassCancellation(transaction, id, reason, now);
+    bookings.push(...(await listClassBookings(transaction, id)));
+  }
+  const event = { type: 'cancelled', cause: 'class_cancelled', reason } as const;
+  const cancelledBookings = await applyEventToBookings(transaction, bookings, event);
+  const emails = buildCancellationEmails(classes, reason, cancelledBookings);
   await enqueueJobs(transaction, sendUserEmailJob, emails);
 }
 
@@ -71,7 +84,7 @@ export async function cancelClass(
     if (yogaClass.status === 'draft') {
       throw new ApiError('forbidden', `Class ${classId} is a draft, which can only be deleted`);
     }
-    await cancelLockedClass(transaction, yogaClass, reason, now);
+    await cancelLockedClasses(transaction, [yogaClass], reason, now);
   });
   return getClassDetail(context, userId, classId);
 }

@@ -1,12 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../database/queries.js';
 import { enqueueJobs } from '../jobs/job.js';
-import { createNotifications } from '../notifications/create-notifications.js';
-import { sendUserEmailJob } from '../notifications/notification-jobs.js';
+import {
+  createNotifications,
+  type NewNotification,
+} from '../notifications/create-notifications.js';
+import { sendUserEmailJob, type UserEmail } from '../notifications/notification-jobs.js';
 import type { NotificationDetails } from '../notifications/notification-schemas.js';
 import { listActiveBookings } from './class-booking-repository.js';
 import { buildClassChangedEmail } from './class-emails.js';
 import type { ClassRow } from './class-repository.js';
+import { groupByStudent } from './group-by-student.js';
 
 type ClassChange = NonNullable<NotificationDetails['changes']>[number];
 
@@ -18,32 +22,49 @@ const NOTIFIED_FIELDS: { change: ClassChange; fields: (keyof ClassRow)[] }[] = [
   { change: 'other', fields: ['title', 'format'] },
 ];
 
-export async function notifyClassChange(
-  transaction: Transaction,
-  before: ClassRow,
-  after: ClassRow,
-  now: Date,
-): Promise<void> {
-  const changes = NOTIFIED_FIELDS.filter(({ fields }) =>
+export interface ClassEdit {
+  before: ClassRow;
+  after: ClassRow;
+}
+
+function listChanges({ before, after }: ClassEdit): ClassChange[] {
+  return NOTIFIED_FIELDS.filter(({ fields }) =>
     fields.some((field) => !isDeepStrictEqual(before[field], after[field])),
   ).map(({ change }) => change);
-  if (changes.length === 0) return;
+}
 
-  const bookings = await listActiveBookings(transaction, after.id);
-  await createNotifications(
-    transaction,
-    bookings.map(({ id, studentId }) => ({
+/** A student gets one notification and at most one email, however many classes they booked. */
+export async function notifyClassChanges(
+  transaction: Transaction,
+  edits: ClassEdit[],
+): Promise<void> {
+  const changedBookings = [];
+  for (const edit of edits) {
+    const changes = listChanges(edit);
+    if (changes.length === 0) continue;
+    const bookings = await listActiveBookings(transaction, edit.after.id);
+    changedBookings.push(
+      ...bookings.map((booking) => ({ ...booking, yogaClass: edit.after, changes })),
+    );
+  }
+
+  const notifications: NewNotification[] = [];
+  const emails: UserEmail[] = [];
+  for (const bookings of groupByStudent(changedBookings)) {
+    const [{ id: bookingId, studentId: userId, yogaClass: firstClass }] = bookings;
+    const changes = [...new Set(bookings.flatMap((booking) => booking.changes))];
+    const details = { changes, classCount: bookings.length };
+    notifications.push({
       type: 'class_changed',
-      userId: studentId,
-      classId: after.id,
-      bookingId: id,
-      details: { changes },
-    })),
-    now,
-  );
-  if (changes.every((change) => change === 'other')) return;
-
-  const email = buildClassChangedEmail(after);
-  const emails = bookings.map(({ studentId }) => ({ userId: studentId, ...email }));
+      userId,
+      classId: firstClass.id,
+      bookingId,
+      details,
+    });
+    if (changes.every((change) => change === 'other')) continue;
+    const classes = bookings.map(({ yogaClass }) => yogaClass);
+    emails.push({ userId, ...buildClassChangedEmail(firstClass.title, classes) });
+  }
+  await createNotifications(transaction, notifications);
   await enqueueJobs(transaction, sendUserEmailJob, emails);
 }

@@ -18,15 +18,20 @@ function describeLocation({ format, address }: ClassRow): string {
   return address ?? 'Open the class in Tadasa to see the meeting point.';
 }
 
-export function buildClassChangedEmail(yogaClass: ClassRow): { subject: string; text: string } {
+export function buildClassChangedEmail(
+  title: string,
+  classes: ClassRow[],
+): { subject: string; text: string } {
   return {
-    subject: `Class changed: ${yogaClass.title}`,
+    subject: `Class changed: ${title}`,
     text: [
-      `Your teacher changed ${yogaClass.title}. These are the new details.`,
+      `Your teacher changed ${title}. These are the new details.`,
       '',
-      `When: ${formatClassTime(yogaClass)}`,
-      `Where: ${describeLocation(yogaClass)}`,
-      '',
+      ...classes.flatMap((yogaClass) => [
+        `When: ${formatClassTime(yogaClass)}`,
+        `Where: ${describeLocation(yogaClass)}`,
+        '',
+      ]),
       'Your booking stays as it is. You can review it in My Yoga Space.',
     ].join('\n'),
   };

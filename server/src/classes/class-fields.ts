@@ -11,6 +11,9 @@ const EMPTY_LOCATION = { address: null, lat: null, lng: null, placeId: null, cit
 const DEFAULT_FIELDS = {
   ...EMPTY_LOCATION,
   description: '',
+  level: null,
+  language: '',
+  whatToBring: '',
   coverPhotoId: null,
   paymentMethods: [],
   meetingUrl: null,

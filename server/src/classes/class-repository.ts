@@ -16,6 +16,7 @@ export interface StoredClassFields extends ClassFields {
 
 /** Holds `meetingUrl`, so it is never a response as it stands. */
 export interface ClassRow extends ClassSummary, StoredClassFields {
+  seriesId: string | null;
   cancelReason: string | null;
   revision: number;
   updatedAt: Date;
@@ -36,9 +37,9 @@ export const PAYOUT_READINESS_COLUMN = `
 const FIELD_COLUMNS = `
   title, normalized_title, description, category_id, cover_photo_id, format, starts_at, time_zone,
   duration_min, capacity, price_minor, currency, payment_methods, address, lat, lng, place_id, city,
-  meeting_url`;
-const FIELD_PARAMETERS =
-  '$3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21';
+  meeting_url, level, language, what_to_bring`;
+const FIELD_PARAMETERS = `
+  $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23, $24`;
 
 function listFieldValues(fields: StoredClassFields): unknown[] {
   return [
@@ -61,6 +62,9 @@ function listFieldValues(fields: StoredClassFields): unknown[] {
     fields.placeId,
     fields.city,
     fields.meetingUrl,
+    fields.level,
+    fields.language,
+    fields.whatToBring,
   ];
 }
 
@@ -70,6 +74,10 @@ export function findClass(database: Database, classId: string): Promise<ClassRow
     `SELECT
        ${CLASS_SUMMARY_COLUMNS},
        classes.description,
+       classes.level,
+       classes.language,
+       classes.what_to_bring AS "whatToBring",
+       classes.series_id AS "seriesId",
        classes.cover_photo_id AS "coverPhotoId",
        classes.payment_methods AS "paymentMethods",
        classes.place_id AS "placeId",

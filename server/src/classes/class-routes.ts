@@ -7,10 +7,11 @@ import {
   classParamsSchema,
   myClassesQuerySchema,
   newClassSchema,
+  venueListSchema,
 } from './class-schemas.js';
 import { createDraft, deleteDraft, publishClass, updateClass } from './class-service.js';
 import { classPageSchema } from './class-summary.js';
-import { countMyClasses, listMyClasses } from './my-classes-repository.js';
+import { countMyClasses, listMyClasses, listRecentVenues } from './my-classes-repository.js';
 
 export const classRoutes = [
   defineRoute({
@@ -83,5 +84,16 @@ export const classRoutes = [
     tags: ['Classes'],
     response: classCountsSchema,
     handle: ({ context, userId }) => countMyClasses(context.pool, userId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/venues',
+    operationId: 'listRecentVenues',
+    summary: "Lists the venues of the caller's classes, the most recently used first",
+    tags: ['Classes'],
+    response: venueListSchema,
+    handle: async ({ context, userId }) => ({
+      items: await listRecentVenues(context.pool, userId),
+    }),
   }),
 ];

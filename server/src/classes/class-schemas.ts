@@ -37,14 +37,23 @@ const meetingUrlSchema = createTextSchema(0, 2000).transform((text, context) => 
   return z.NEVER;
 });
 
+export const timeZoneSchema = createTextSchema(1, 64).refine(isIanaTimeZone, 'invalid');
+
+export const classLevelSchema = z
+  .enum(['all_levels', 'beginner', 'intermediate', 'advanced'])
+  .meta({ id: 'ClassLevel' });
+
 const classFieldsSchema = z.object({
   title: createTextSchema(3, 80).overwrite((title) => title.replace(/\s+/g, ' ')),
   description: createTextSchema(0, 2000),
+  level: classLevelSchema.nullable(),
+  language: createTextSchema(0, 40),
+  whatToBring: createTextSchema(0, 300),
   categoryId: idSchema,
   coverPhotoId: idSchema.nullable(),
   format: classFormatSchema,
   startsAt: timestampInputSchema,
-  timeZone: createTextSchema(1, 64).refine(isIanaTimeZone, 'invalid'),
+  timeZone: timeZoneSchema,
   durationMin: z.int().min(MIN_DURATION_MINUTES).max(MAX_DURATION_MINUTES),
   capacity: z.int().min(1).max(MAX_CAPACITY),
   priceMinor: amountMinorSchema,
@@ -65,6 +74,9 @@ export type ClassFields = z.output<typeof classFieldsSchema>;
 export const newClassSchema = classFieldsSchema
   .partial({
     description: true,
+    level: true,
+    language: true,
+    whatToBring: true,
     coverPhotoId: true,
     paymentMethods: true,
     address: true,
@@ -96,6 +108,10 @@ export type BookingRefusal = z.output<typeof bookingRefusalSchema>;
 export const classDetailSchema = classSummarySchema
   .extend({
     description: z.string(),
+    level: classLevelSchema.nullable(),
+    language: z.string(),
+    whatToBring: z.string(),
+    seriesId: idSchema.nullable(),
     coverPhotoId: idSchema.nullable(),
     placeId: z.string().nullable(),
     meetingUrl: z.string().nullable().describe('For the teacher and confirmed students only'),
@@ -131,3 +147,16 @@ export const classCountsSchema = z
   .object({ draft: z.int(), published: z.int(), past: z.int() })
   .meta({ id: 'ClassCounts' });
 export type ClassCounts = z.output<typeof classCountsSchema>;
+
+const venueSchema = z
+  .object({
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    placeId: z.string().nullable(),
+    timeZone: z.string(),
+  })
+  .meta({ id: 'Venue' });
+export type Venue = z.output<typeof venueSchema>;
+
+export const venueListSchema = z.object({ items: z.array(venueSchema) }).meta({ id: 'VenueList' });

@@ -1,12 +1,14 @@
 import type { Pool } from 'pg';
 import type { AppContext } from '../context.js';
-import { runInTransaction } from '../database/queries.js';
+import { runInTransaction, type Transaction } from '../database/queries.js';
 import { ApiError, createValidationError } from '../http/api-error.js';
 import type { FieldErrors } from '../http/error-codes.js';
+import type { PaymentProviders } from '../payments/payment-provider.js';
 import { getUser, lockUser } from '../users/user-repository.js';
+import type { User } from '../users/user-schemas.js';
 import { assertClassOpen, assertTeacher, getEndTime, lockOwnClass } from './class-access.js';
 import { hasBookings } from './class-booking-repository.js';
-import { notifyClassChange } from './class-change-notifications.js';
+import { notifyClassChanges, type ClassEdit } from './class-change-notifications.js';
 import { getClassDetail } from './class-detail-service.js';
 import { resolveClassFields } from './class-fields.js';
 import { scheduleClassJobs } from './class-jobs.js';
@@ -16,6 +18,7 @@ import {
   lockClass,
   saveClassFields,
   saveClassStatus,
+  type ClassRow,
 } from './class-repository.js';
 import { findBookedClassErrors, findPublishingErrors } from './class-rules.js';
 import type { ClassDetail, ClassFields, NewClass } from './class-schemas.js';
@@ -35,6 +38,33 @@ export async function createDraft(
   return getClassDetail(context, userId, classId);
 }
 
+/**
+ * The caller notifies the students. It locks the teacher's row before the class's, as publishing
+ * does, because saving a published class takes a share lock on that row.
+ */
+export async function editLockedClass(
+  transaction: Transaction,
+  providers: PaymentProviders,
+  before: ClassRow,
+  changes: Partial<ClassFields>,
+): Promise<ClassEdit> {
+  const now = new Date();
+  assertClassOpen(before, now);
+  const fields = await resolveClassFields(transaction, before.teacherId, { ...before, ...changes });
+  const after = { ...before, ...fields };
+
+  if (before.status === 'published') {
+    const isBooked = await hasBookings(transaction, before.id);
+    assertNoFieldErrors({
+      ...(isBooked && findBookedClassErrors(before, after, now)),
+      ...findPublishingErrors(after, providers, now),
+    });
+    await scheduleClassJobs(transaction, after, now);
+  }
+  await saveClassFields(transaction, after, now);
+  return { before, after };
+}
+
 export async function updateClass(
   context: AppContext,
   userId: string,
@@ -42,24 +72,31 @@ export async function updateClass(
   changes: Partial<ClassFields>,
 ): Promise<ClassDetail> {
   await runInTransaction(context.pool, async (transaction) => {
-    const now = new Date();
-    const before = await lockOwnClass(transaction, userId, classId);
-    assertClassOpen(before, now);
-    const fields = await resolveClassFields(transaction, userId, { ...before, ...changes });
-    const after = { ...before, ...fields };
-
-    if (before.status === 'published') {
-      const isBooked = await hasBookings(transaction, classId);
-      assertNoFieldErrors({
-        ...(isBooked && findBookedClassErrors(before, after, now)),
-        ...findPublishingErrors(after, context.paymentProviders, now),
-      });
-      await scheduleClassJobs(transaction, after, now);
-      await notifyClassChange(transaction, before, after, now);
-    }
-    await saveClassFields(transaction, after, now);
+    await lockUser(transaction, userId);
+    const yogaClass = await lockOwnClass(transaction, userId, classId);
+    const edit = await editLockedClass(transaction, context.paymentProviders, yogaClass, changes);
+    await notifyClassChanges(transaction, [edit]);
   });
   return getClassDetail(context, userId, classId);
+}
+
+/**
+ * The only publisher: one call for a single class, a new series or an extension.
+ * The caller holds the lock of `teacher`, which keeps isTeacher from being turned off meanwhile.
+ */
+export async function publishDrafts(
+  transaction: Transaction,
+  providers: PaymentProviders,
+  teacher: User,
+  drafts: ClassRow[],
+): Promise<void> {
+  const now = new Date();
+  assertTeacher(teacher);
+  for (const draft of drafts) {
+    assertNoFieldErrors(findPublishingErrors(draft, providers, now));
+    await saveClassStatus(transaction, draft.id, 'published', now);
+    await scheduleClassJobs(transaction, draft, now);
+  }
 }
 
 /** Publishing a published class changes nothing, so a client can repeat the request. */
@@ -69,17 +106,11 @@ export async function publishClass(
   classId: string,
 ): Promise<ClassDetail> {
   await runInTransaction(context.pool, async (transaction) => {
-    const now = new Date();
-    // The user's lock keeps isTeacher from being turned off before this commits.
-    const user = await lockUser(transaction, userId);
+    const teacher = await lockUser(transaction, userId);
     const yogaClass = await lockOwnClass(transaction, userId, classId);
-    assertClassOpen(yogaClass, now);
+    assertClassOpen(yogaClass, new Date());
     if (yogaClass.status === 'published') return;
-
-    assertTeacher(user);
-    assertNoFieldErrors(findPublishingErrors(yogaClass, context.paymentProviders, now));
-    await saveClassStatus(transaction, classId, 'published', now);
-    await scheduleClassJobs(transaction, yogaClass, now);
+    await publishDrafts(transaction, context.paymentProviders, teacher, [yogaClass]);
   });
   return getClassDetail(context, userId, classId);
 }

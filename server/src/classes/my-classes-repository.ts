@@ -1,7 +1,9 @@
 import { queryRow, queryRows, type Database } from '../database/queries.js';
 import { createPage, type Page } from '../http/pagination.js';
-import type { ClassCounts, MyClassesQuery } from './class-schemas.js';
+import type { ClassCounts, MyClassesQuery, Venue } from './class-schemas.js';
 import { CLASS_SUMMARY_COLUMNS, CLASS_SUMMARY_JOINS, type ClassSummary } from './class-summary.js';
+
+const MAX_RECENT_VENUE_COUNT = 4;
 
 const SELECTION_BY_TAB = {
   draft: { statuses: ['draft'], direction: 'ASC', cursorOperator: '>' },
@@ -46,5 +48,22 @@ export function countMyClasses(database: Database, teacherId: string): Promise<C
      FROM classes
      WHERE teacher_id = $1`,
     [teacherId, SELECTION_BY_TAB.past.statuses],
+  );
+}
+
+/** Each address comes with the pin of the class that was saved last. */
+export function listRecentVenues(database: Database, teacherId: string): Promise<Venue[]> {
+  return queryRows(
+    database,
+    `SELECT address, lat, lng, place_id AS "placeId", time_zone AS "timeZone"
+     FROM (
+       SELECT DISTINCT ON (lower(address)) address, lat, lng, place_id, time_zone, updated_at
+       FROM classes
+       WHERE teacher_id = $1 AND status <> 'draft' AND address IS NOT NULL AND lat IS NOT NULL
+       ORDER BY lower(address), updated_at DESC
+     ) AS venues
+     ORDER BY updated_at DESC, address
+     LIMIT $2`,
+    [teacherId, MAX_RECENT_VENUE_COUNT],
   );
 }

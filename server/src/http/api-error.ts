@@ -13,6 +13,10 @@ export const errorResponseSchema = z
     fieldErrors: z
       .record(z.string(), z.enum(FIELD_ERROR_CODES).meta({ id: 'FieldErrorCode' }))
       .optional(),
+    blockingDate: z.iso
+      .date()
+      .optional()
+      .describe('The date in a series that fieldErrors refer to'),
   })
   .meta({ id: 'ErrorResponse' });
 
@@ -22,6 +26,7 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly fieldErrors?: FieldErrors,
+    readonly blockingDate?: string,
   ) {
     super(message);
   }

@@ -67,6 +67,11 @@ export const FIELD_ERROR_CODES = [
   'below_enrolled_count',
   'within_cancellation_cutoff',
 
+  // Series
+  'series_empty',
+  'series_too_long',
+  'time_skipped',
+
   // Payment methods
   'payment_method_required',
   'card_not_set_up',

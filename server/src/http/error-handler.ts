@@ -26,7 +26,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
       return;
     }
-    const { code, message, fieldErrors } = convertToApiError(error, logger);
-    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors });
+    const { code, message, fieldErrors, blockingDate } = convertToApiError(error, logger);
+    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors, blockingDate });
   };
 }

@@ -65,6 +65,9 @@ const MESSAGE_BY_FIELD_ERROR_CODE: Record<FieldErrorCode, string> = {
   within_cancellation_cutoff:
     'This leaves booked students no time to cancel. Choose a later start, or cancel the class.',
 
+  series_empty: 'This leaves no dates. Choose a later end date.',
+  series_too_long: 'Choose an end date within 26 weeks',
+  time_skipped: 'The clocks skip this time on that day',
   payment_method_required: 'Choose at least one payment method',
   card_not_set_up: 'Set up card payments in your payout methods first',
   paypal_not_set_up: 'Add your PayPal email in your payout methods first',

@@ -1,13 +1,13 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'Me',
-  'Classes',
-  'Teachers',
-  'Notifications',
-  'Conversations',
-  'Messages',
-  'Categories',
-  'Bookings',
+  "Me",
+  "Classes",
+  "Teachers",
+  "Notifications",
+  "Conversations",
+  "Messages",
+  "Categories",
+  "Bookings",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -15,45 +15,53 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
-      connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>({
-        query: () => ({ url: `/socket.io/` }),
-        providesTags: [],
-      }),
+      connectSocket: build.query<ConnectSocketApiResponse, ConnectSocketApiArg>(
+        {
+          query: () => ({ url: `/socket.io/` }),
+          providesTags: [],
+        },
+      ),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
       }),
-      requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+      requestSignInCode: build.mutation<
+        RequestSignInCodeApiResponse,
+        RequestSignInCodeApiArg
+      >({
         query: (queryArg) => ({
           url: `/auth/code`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
       }),
-      verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+      verifySignInCode: build.mutation<
+        VerifySignInCodeApiResponse,
+        VerifySignInCodeApiArg
+      >({
         query: (queryArg) => ({
           url: `/auth/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: [],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['Me'],
+        providesTags: ["Me"],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
         query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Me', 'Classes', 'Teachers'],
+        invalidatesTags: ["Me", "Classes", "Teachers"],
       }),
       updateTeacherProfile: build.mutation<
         UpdateTeacherProfileApiResponse,
@@ -61,15 +69,15 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/teacher-profile`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Me', 'Classes', 'Teachers'],
+        invalidatesTags: ["Me", "Classes", "Teachers"],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
         query: (queryArg) => ({
           url: `/photos`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -80,7 +88,10 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
-      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
         query: (queryArg) => ({
           url: `/me/notifications`,
           params: {
@@ -88,21 +99,21 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Notifications'],
+        providesTags: ["Notifications"],
       }),
       getUnreadNotificationCount: build.query<
         GetUnreadNotificationCountApiResponse,
         GetUnreadNotificationCountApiArg
       >({
         query: () => ({ url: `/me/notifications/unread-count` }),
-        providesTags: ['Notifications'],
+        providesTags: ["Notifications"],
       }),
       markAllNotificationsRead: build.mutation<
         MarkAllNotificationsReadApiResponse,
         MarkAllNotificationsReadApiArg
       >({
-        query: () => ({ url: `/me/notifications/read`, method: 'POST' }),
-        invalidatesTags: ['Notifications'],
+        query: () => ({ url: `/me/notifications/read`, method: "POST" }),
+        invalidatesTags: ["Notifications"],
       }),
       markNotificationRead: build.mutation<
         MarkNotificationReadApiResponse,
@@ -110,9 +121,9 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Notifications'],
+        invalidatesTags: ["Notifications"],
       }),
       getNotificationSettings: build.query<
         GetNotificationSettingsApiResponse,
@@ -127,7 +138,7 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/notification-settings`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -138,20 +149,26 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/device-token`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.body,
         }),
         invalidatesTags: [],
       }),
-      openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
+      openConversation: build.mutation<
+        OpenConversationApiResponse,
+        OpenConversationApiArg
+      >({
         query: (queryArg) => ({
           url: `/conversations`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Conversations'],
+        invalidatesTags: ["Conversations"],
       }),
-      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
         query: (queryArg) => ({
           url: `/me/conversations`,
           params: {
@@ -159,20 +176,23 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Conversations'],
+        providesTags: ["Conversations"],
       }),
       getUnreadMessageCount: build.query<
         GetUnreadMessageCountApiResponse,
         GetUnreadMessageCountApiArg
       >({
         query: () => ({ url: `/me/conversations/unread-count` }),
-        providesTags: ['Conversations'],
+        providesTags: ["Conversations"],
       }),
-      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
         query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
         }),
-        providesTags: ['Conversations'],
+        providesTags: ["Conversations"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
@@ -182,15 +202,18 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Messages'],
+        providesTags: ["Messages"],
       }),
-      markMessagesRead: build.mutation<MarkMessagesReadApiResponse, MarkMessagesReadApiArg>({
+      markMessagesRead: build.mutation<
+        MarkMessagesReadApiResponse,
+        MarkMessagesReadApiArg
+      >({
         query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Conversations', 'Notifications'],
+        invalidatesTags: ["Conversations", "Notifications"],
       }),
       searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
         query: (queryArg) => ({
@@ -201,7 +224,10 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
-      getNearestPlace: build.query<GetNearestPlaceApiResponse, GetNearestPlaceApiArg>({
+      getNearestPlace: build.query<
+        GetNearestPlaceApiResponse,
+        GetNearestPlaceApiArg
+      >({
         query: (queryArg) => ({
           url: `/places/nearest`,
           params: {
@@ -240,37 +266,42 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Classes'],
+        providesTags: ["Classes"],
       }),
       createClass: build.mutation<CreateClassApiResponse, CreateClassApiArg>({
         query: (queryArg) => ({
           url: `/classes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newClass,
         }),
-        invalidatesTags: ['Classes'],
+        invalidatesTags: ["Classes"],
       }),
-      getMapMarkers: build.query<GetMapMarkersApiResponse, GetMapMarkersApiArg>({
-        query: (queryArg) => ({
-          url: `/map/markers`,
-          params: {
-            searchText: queryArg.searchText,
-            categoryIds: queryArg.categoryIds,
-            format: queryArg.format,
-            startsAfter: queryArg.startsAfter,
-            startsBefore: queryArg.startsBefore,
-            currency: queryArg.currency,
-            minPriceMinor: queryArg.minPriceMinor,
-            maxPriceMinor: queryArg.maxPriceMinor,
-            south: queryArg.south,
-            west: queryArg.west,
-            north: queryArg.north,
-            east: queryArg.east,
-          },
-        }),
-        providesTags: ['Classes'],
-      }),
-      listMapClasses: build.query<ListMapClassesApiResponse, ListMapClassesApiArg>({
+      getMapMarkers: build.query<GetMapMarkersApiResponse, GetMapMarkersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/map/markers`,
+            params: {
+              searchText: queryArg.searchText,
+              categoryIds: queryArg.categoryIds,
+              format: queryArg.format,
+              startsAfter: queryArg.startsAfter,
+              startsBefore: queryArg.startsBefore,
+              currency: queryArg.currency,
+              minPriceMinor: queryArg.minPriceMinor,
+              maxPriceMinor: queryArg.maxPriceMinor,
+              south: queryArg.south,
+              west: queryArg.west,
+              north: queryArg.north,
+              east: queryArg.east,
+            },
+          }),
+          providesTags: ["Classes"],
+        },
+      ),
+      listMapClasses: build.query<
+        ListMapClassesApiResponse,
+        ListMapClassesApiArg
+      >({
         query: (queryArg) => ({
           url: `/map/classes`,
           params: {
@@ -290,15 +321,18 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Classes'],
+        providesTags: ["Classes"],
       }),
       getTeacher: build.query<GetTeacherApiResponse, GetTeacherApiArg>({
         query: (queryArg) => ({
           url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}`,
         }),
-        providesTags: ['Teachers', 'Classes'],
+        providesTags: ["Teachers", "Classes"],
       }),
-      listTeacherClasses: build.query<ListTeacherClassesApiResponse, ListTeacherClassesApiArg>({
+      listTeacherClasses: build.query<
+        ListTeacherClassesApiResponse,
+        ListTeacherClassesApiArg
+      >({
         query: (queryArg) => ({
           url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}/classes`,
           params: {
@@ -306,72 +340,190 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Classes'],
+        providesTags: ["Classes"],
       }),
-      listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
+      listCategories: build.query<
+        ListCategoriesApiResponse,
+        ListCategoriesApiArg
+      >({
         query: () => ({ url: `/categories` }),
-        providesTags: ['Categories'],
+        providesTags: ["Categories"],
       }),
-      createCategory: build.mutation<CreateCategoryApiResponse, CreateCategoryApiArg>({
+      createCategory: build.mutation<
+        CreateCategoryApiResponse,
+        CreateCategoryApiArg
+      >({
         query: (queryArg) => ({
           url: `/categories`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Categories'],
+        invalidatesTags: ["Categories"],
       }),
       getClass: build.query<GetClassApiResponse, GetClassApiArg>({
         query: (queryArg) => ({
           url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
         }),
-        providesTags: ['Classes'],
+        providesTags: ["Classes"],
       }),
       updateClass: build.mutation<UpdateClassApiResponse, UpdateClassApiArg>({
         query: (queryArg) => ({
           url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.classChanges,
         }),
-        invalidatesTags: ['Classes', 'Teachers'],
+        invalidatesTags: ["Classes", "Teachers"],
       }),
       deleteClass: build.mutation<DeleteClassApiResponse, DeleteClassApiArg>({
         query: (queryArg) => ({
           url: `/classes/${encodeURIComponent(String(queryArg.classId))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Classes'],
+        invalidatesTags: ["Classes"],
       }),
-      publishClass: build.mutation<PublishClassApiResponse, PublishClassApiArg>({
-        query: (queryArg) => ({
-          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/publish`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['Classes', 'Teachers'],
-      }),
-      listMyClasses: build.query<ListMyClassesApiResponse, ListMyClassesApiArg>({
-        query: (queryArg) => ({
-          url: `/me/classes`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            tab: queryArg.tab,
-          },
-        }),
-        providesTags: ['Classes'],
-      }),
-      getMyClassCounts: build.query<GetMyClassCountsApiResponse, GetMyClassCountsApiArg>({
+      publishClass: build.mutation<PublishClassApiResponse, PublishClassApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/classes/${encodeURIComponent(String(queryArg.classId))}/publish`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Classes", "Teachers"],
+        },
+      ),
+      listMyClasses: build.query<ListMyClassesApiResponse, ListMyClassesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/classes`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              tab: queryArg.tab,
+            },
+          }),
+          providesTags: ["Classes"],
+        },
+      ),
+      getMyClassCounts: build.query<
+        GetMyClassCountsApiResponse,
+        GetMyClassCountsApiArg
+      >({
         query: () => ({ url: `/me/class-counts` }),
-        providesTags: ['Classes'],
+        providesTags: ["Classes"],
       }),
-      createBooking: build.mutation<CreateBookingApiResponse, CreateBookingApiArg>({
+      listRecentVenues: build.query<
+        ListRecentVenuesApiResponse,
+        ListRecentVenuesApiArg
+      >({
+        query: () => ({ url: `/me/venues` }),
+        providesTags: ["Classes"],
+      }),
+      previewSeries: build.query<PreviewSeriesApiResponse, PreviewSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/preview`,
+            params: {
+              startsAt: queryArg.startsAt,
+              timeZone: queryArg.timeZone,
+              weekdays: queryArg.weekdays,
+              intervalWeeks: queryArg.intervalWeeks,
+              endDate: queryArg.endDate,
+            },
+          }),
+          providesTags: [],
+        },
+      ),
+      publishSeries: build.mutation<
+        PublishSeriesApiResponse,
+        PublishSeriesApiArg
+      >({
         query: (queryArg) => ({
-          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/bookings`,
-          method: 'POST',
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/series`,
+          method: "POST",
+          body: queryArg.newSeries,
+        }),
+        invalidatesTags: ["Classes", "Teachers"],
+      }),
+      getClassSeries: build.query<
+        GetClassSeriesApiResponse,
+        GetClassSeriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/series`,
+        }),
+        providesTags: ["Classes"],
+      }),
+      updateFollowingClasses: build.mutation<
+        UpdateFollowingClassesApiResponse,
+        UpdateFollowingClassesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/series`,
+          method: "PATCH",
+          body: queryArg.classChanges,
+        }),
+        invalidatesTags: ["Classes", "Teachers"],
+      }),
+      cancelFollowingClasses: build.mutation<
+        CancelFollowingClassesApiResponse,
+        CancelFollowingClassesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/series/cancel`,
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Bookings', 'Classes'],
+        invalidatesTags: ["Bookings", "Classes", "Teachers"],
       }),
-      listEnrollments: build.query<ListEnrollmentsApiResponse, ListEnrollmentsApiArg>({
+      listSeriesClasses: build.query<
+        ListSeriesClassesApiResponse,
+        ListSeriesClassesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/series/${encodeURIComponent(String(queryArg.seriesId))}/classes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Classes"],
+      }),
+      previewSeriesExtension: build.query<
+        PreviewSeriesExtensionApiResponse,
+        PreviewSeriesExtensionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/series/${encodeURIComponent(String(queryArg.seriesId))}/extension`,
+          params: {
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: [],
+      }),
+      extendSeries: build.mutation<ExtendSeriesApiResponse, ExtendSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${encodeURIComponent(String(queryArg.seriesId))}/extension`,
+            method: "POST",
+            body: queryArg.dateSelection,
+          }),
+          invalidatesTags: ["Classes", "Teachers"],
+        },
+      ),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/bookings`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Bookings", "Classes"],
+      }),
+      listEnrollments: build.query<
+        ListEnrollmentsApiResponse,
+        ListEnrollmentsApiArg
+      >({
         query: (queryArg) => ({
           url: `/classes/${encodeURIComponent(String(queryArg.classId))}/bookings`,
           params: {
@@ -379,15 +531,18 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Bookings'],
+        providesTags: ["Bookings"],
       }),
       getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
         }),
-        providesTags: ['Bookings'],
+        providesTags: ["Bookings"],
       }),
-      listMyBookings: build.query<ListMyBookingsApiResponse, ListMyBookingsApiArg>({
+      listMyBookings: build.query<
+        ListMyBookingsApiResponse,
+        ListMyBookingsApiArg
+      >({
         query: (queryArg) => ({
           url: `/me/bookings`,
           params: {
@@ -396,60 +551,77 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ['Bookings'],
+        providesTags: ["Bookings"],
       }),
-      cancelBooking: build.mutation<CancelBookingApiResponse, CancelBookingApiArg>({
+      cancelBooking: build.mutation<
+        CancelBookingApiResponse,
+        CancelBookingApiArg
+      >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Bookings', 'Classes'],
+        invalidatesTags: ["Bookings", "Classes"],
       }),
-      markCashReceived: build.mutation<MarkCashReceivedApiResponse, MarkCashReceivedApiArg>({
+      markCashReceived: build.mutation<
+        MarkCashReceivedApiResponse,
+        MarkCashReceivedApiArg
+      >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cash-received`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Bookings'],
+        invalidatesTags: ["Bookings"],
       }),
-      recordAttendance: build.mutation<RecordAttendanceApiResponse, RecordAttendanceApiArg>({
+      recordAttendance: build.mutation<
+        RecordAttendanceApiResponse,
+        RecordAttendanceApiArg
+      >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/attendance`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Bookings'],
+        invalidatesTags: ["Bookings"],
       }),
-      removeEnrollment: build.mutation<RemoveEnrollmentApiResponse, RemoveEnrollmentApiArg>({
+      removeEnrollment: build.mutation<
+        RemoveEnrollmentApiResponse,
+        RemoveEnrollmentApiArg
+      >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/remove`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Bookings', 'Classes'],
+        invalidatesTags: ["Bookings", "Classes"],
       }),
       cancelClass: build.mutation<CancelClassApiResponse, CancelClassApiArg>({
         query: (queryArg) => ({
           url: `/classes/${encodeURIComponent(String(queryArg.classId))}/cancel`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Bookings', 'Classes', 'Teachers'],
+        invalidatesTags: ["Bookings", "Classes", "Teachers"],
       }),
-      openCheckout: build.mutation<OpenCheckoutApiResponse, OpenCheckoutApiArg>({
-        query: (queryArg) => ({
-          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/checkout`,
-          method: 'POST',
-          body: queryArg.body,
-        }),
-        invalidatesTags: ['Bookings', 'Classes'],
-      }),
-      markRefundReturned: build.mutation<MarkRefundReturnedApiResponse, MarkRefundReturnedApiArg>({
+      openCheckout: build.mutation<OpenCheckoutApiResponse, OpenCheckoutApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/checkout`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Bookings", "Classes"],
+        },
+      ),
+      markRefundReturned: build.mutation<
+        MarkRefundReturnedApiResponse,
+        MarkRefundReturnedApiArg
+      >({
         query: (queryArg) => ({
           url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/refund-returned`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Bookings'],
+        invalidatesTags: ["Bookings"],
       }),
       getCheckoutReturnPage: build.query<
         GetCheckoutReturnPageApiResponse,
@@ -462,11 +634,14 @@ const injectedRtkApi = api
       }),
       getPayouts: build.query<GetPayoutsApiResponse, GetPayoutsApiArg>({
         query: () => ({ url: `/me/payouts` }),
-        providesTags: ['Me'],
+        providesTags: ["Me"],
       }),
-      refreshPayouts: build.mutation<RefreshPayoutsApiResponse, RefreshPayoutsApiArg>({
-        query: () => ({ url: `/me/payouts/refresh`, method: 'POST' }),
-        invalidatesTags: ['Me', 'Classes'],
+      refreshPayouts: build.mutation<
+        RefreshPayoutsApiResponse,
+        RefreshPayoutsApiArg
+      >({
+        query: () => ({ url: `/me/payouts/refresh`, method: "POST" }),
+        invalidatesTags: ["Me", "Classes"],
       }),
       createStripeOnboardingLink: build.mutation<
         CreateStripeOnboardingLinkApiResponse,
@@ -474,10 +649,10 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/me/stripe-onboarding`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Me'],
+        invalidatesTags: ["Me"],
       }),
       getOnboardingReturnPage: build.query<
         GetOnboardingReturnPageApiResponse,
@@ -501,7 +676,7 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/webhooks/stripe`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -512,7 +687,7 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/webhooks/paypal`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
@@ -524,7 +699,7 @@ export { injectedRtkApi as api };
 export type ConnectSocketApiResponse = unknown;
 export type ConnectSocketApiArg = void;
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: 'ok';
+  status: "ok";
 };
 export type GetHealthApiArg = void;
 export type RequestSignInCodeApiResponse = unknown;
@@ -533,7 +708,8 @@ export type RequestSignInCodeApiArg = {
     email: string;
   };
 };
-export type VerifySignInCodeApiResponse = /** status 200 Success */ SignInResult;
+export type VerifySignInCodeApiResponse =
+  /** status 200 Success */ SignInResult;
 export type VerifySignInCodeApiArg = {
   body: {
     email: string;
@@ -555,12 +731,13 @@ export type UpdateMeApiArg = {
     homeLng?: number | null;
     isTeacher?: boolean;
     socialLinks?: {
-      platform: 'instagram' | 'facebook' | 'youtube' | 'tiktok' | 'website';
+      platform: "instagram" | "facebook" | "youtube" | "tiktok" | "website";
       url: string;
     }[];
   };
 };
-export type UpdateTeacherProfileApiResponse = /** status 200 Success */ TeacherProfile;
+export type UpdateTeacherProfileApiResponse =
+  /** status 200 Success */ TeacherProfile;
 export type UpdateTeacherProfileApiArg = {
   body: {
     styles?: string[];
@@ -579,12 +756,14 @@ export type GetPhotoApiResponse = /** status 200 Success */ Blob;
 export type GetPhotoApiArg = {
   photoId: string;
 };
-export type ListNotificationsApiResponse = /** status 200 Success */ NotificationPage;
+export type ListNotificationsApiResponse =
+  /** status 200 Success */ NotificationPage;
 export type ListNotificationsApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type GetUnreadNotificationCountApiResponse = /** status 200 Success */ UnreadCount;
+export type GetUnreadNotificationCountApiResponse =
+  /** status 200 Success */ UnreadCount;
 export type GetUnreadNotificationCountApiArg = void;
 export type MarkAllNotificationsReadApiResponse = unknown;
 export type MarkAllNotificationsReadApiArg = void;
@@ -592,9 +771,11 @@ export type MarkNotificationReadApiResponse = unknown;
 export type MarkNotificationReadApiArg = {
   notificationId: string;
 };
-export type GetNotificationSettingsApiResponse = /** status 200 Success */ NotificationSettings;
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Success */ NotificationSettings;
 export type GetNotificationSettingsApiArg = void;
-export type UpdateNotificationSettingsApiResponse = /** status 200 Success */ NotificationSettings;
+export type UpdateNotificationSettingsApiResponse =
+  /** status 200 Success */ NotificationSettings;
 export type UpdateNotificationSettingsApiArg = {
   body: {
     bookings?: boolean;
@@ -608,10 +789,11 @@ export type RegisterDeviceTokenApiArg = {
   body: {
     /** Printable ASCII */
     token: string;
-    platform: 'ios' | 'android';
+    platform: "ios" | "android";
   };
 };
-export type OpenConversationApiResponse = /** status 200 Success */ Conversation;
+export type OpenConversationApiResponse =
+  /** status 200 Success */ Conversation;
 export type OpenConversationApiArg = {
   body: {
     otherMemberId: string;
@@ -619,12 +801,14 @@ export type OpenConversationApiArg = {
     classId?: string;
   };
 };
-export type ListConversationsApiResponse = /** status 200 Success */ ConversationPage;
+export type ListConversationsApiResponse =
+  /** status 200 Success */ ConversationPage;
 export type ListConversationsApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type GetUnreadMessageCountApiResponse = /** status 200 Success */ UnreadCount;
+export type GetUnreadMessageCountApiResponse =
+  /** status 200 Success */ UnreadCount;
 export type GetUnreadMessageCountApiArg = void;
 export type GetConversationApiResponse = /** status 200 Success */ Conversation;
 export type GetConversationApiArg = {
@@ -661,7 +845,7 @@ export type ListClassesApiResponse = /** status 200 Success */ ClassPage;
 export type ListClassesApiArg = {
   searchText?: string;
   categoryIds?: string[];
-  format?: 'in_person' | 'online' | 'retreat';
+  format?: "in_person" | "online" | "retreat";
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -681,7 +865,7 @@ export type GetMapMarkersApiResponse = /** status 200 Success */ MapMarkers;
 export type GetMapMarkersApiArg = {
   searchText?: string;
   categoryIds?: string[];
-  format?: 'in_person' | 'online' | 'retreat';
+  format?: "in_person" | "online" | "retreat";
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -697,7 +881,7 @@ export type ListMapClassesApiResponse = /** status 200 Success */ ClassPage;
 export type ListMapClassesApiArg = {
   searchText?: string;
   categoryIds?: string[];
-  format?: 'in_person' | 'online' | 'retreat';
+  format?: "in_person" | "online" | "retreat";
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -750,10 +934,62 @@ export type ListMyClassesApiResponse = /** status 200 Success */ ClassPage;
 export type ListMyClassesApiArg = {
   cursor?: string;
   limit?: number;
-  tab: 'draft' | 'published' | 'past';
+  tab: "draft" | "published" | "past";
 };
 export type GetMyClassCountsApiResponse = /** status 200 Success */ ClassCounts;
 export type GetMyClassCountsApiArg = void;
+export type ListRecentVenuesApiResponse = /** status 200 Success */ VenueList;
+export type ListRecentVenuesApiArg = void;
+export type PreviewSeriesApiResponse = /** status 200 Success */ OccurrenceList;
+export type PreviewSeriesApiArg = {
+  startsAt: string;
+  timeZone: string;
+  weekdays?: number[];
+  intervalWeeks: number;
+  /** Inclusive, in the series' time zone */
+  endDate: string;
+};
+export type PublishSeriesApiResponse = /** status 201 Success */ ClassDetail;
+export type PublishSeriesApiArg = {
+  classId: string;
+  newSeries: NewSeries;
+};
+export type GetClassSeriesApiResponse = /** status 200 Success */ Series;
+export type GetClassSeriesApiArg = {
+  classId: string;
+};
+export type UpdateFollowingClassesApiResponse =
+  /** status 200 Success */ ClassDetail;
+export type UpdateFollowingClassesApiArg = {
+  classId: string;
+  classChanges: ClassChanges;
+};
+export type CancelFollowingClassesApiResponse =
+  /** status 200 Success */ ClassDetail;
+export type CancelFollowingClassesApiArg = {
+  classId: string;
+  body: {
+    reason: string;
+  };
+};
+export type ListSeriesClassesApiResponse = /** status 200 Success */ ClassPage;
+export type ListSeriesClassesApiArg = {
+  seriesId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type PreviewSeriesExtensionApiResponse =
+  /** status 200 Success */ OccurrenceList;
+export type PreviewSeriesExtensionApiArg = {
+  seriesId: string;
+  /** Inclusive, in the series' time zone */
+  endDate: string;
+};
+export type ExtendSeriesApiResponse = unknown;
+export type ExtendSeriesApiArg = {
+  seriesId: string;
+  dateSelection: DateSelection;
+};
 export type CreateBookingApiResponse = /** status 201 Success */ Booking;
 export type CreateBookingApiArg = {
   classId: string;
@@ -765,7 +1001,8 @@ export type CreateBookingApiArg = {
     expectedCurrency?: string;
   };
 };
-export type ListEnrollmentsApiResponse = /** status 200 Success */ EnrollmentPage;
+export type ListEnrollmentsApiResponse =
+  /** status 200 Success */ EnrollmentPage;
 export type ListEnrollmentsApiArg = {
   classId: string;
   cursor?: string;
@@ -779,7 +1016,7 @@ export type ListMyBookingsApiResponse = /** status 200 Success */ BookingPage;
 export type ListMyBookingsApiArg = {
   cursor?: string;
   limit?: number;
-  period?: 'upcoming' | 'past';
+  period?: "upcoming" | "past";
 };
 export type CancelBookingApiResponse = /** status 200 Success */ Booking;
 export type CancelBookingApiArg = {
@@ -794,7 +1031,7 @@ export type RecordAttendanceApiArg = {
   bookingId: string;
   body: {
     /** confirmed clears the record */
-    status: 'attended' | 'no_show' | 'confirmed';
+    status: "attended" | "no_show" | "confirmed";
   };
 };
 export type RemoveEnrollmentApiResponse = /** status 200 Success */ Enrollment;
@@ -819,7 +1056,8 @@ export type OpenCheckoutApiArg = {
     paymentMethod?: PaymentMethod;
   };
 };
-export type MarkRefundReturnedApiResponse = /** status 200 Success */ Enrollment;
+export type MarkRefundReturnedApiResponse =
+  /** status 200 Success */ Enrollment;
 export type MarkRefundReturnedApiArg = {
   bookingId: string;
 };
@@ -831,18 +1069,21 @@ export type GetPayoutsApiResponse = /** status 200 Success */ Payouts;
 export type GetPayoutsApiArg = void;
 export type RefreshPayoutsApiResponse = /** status 200 Success */ Payouts;
 export type RefreshPayoutsApiArg = void;
-export type CreateStripeOnboardingLinkApiResponse = /** status 200 Success */ OnboardingLink;
+export type CreateStripeOnboardingLinkApiResponse =
+  /** status 200 Success */ OnboardingLink;
 export type CreateStripeOnboardingLinkApiArg = {
   body: {
     /** Required the first time. Another country restarts an incomplete onboarding */
     country?: string;
   };
 };
-export type GetOnboardingReturnPageApiResponse = /** status 200 Success */ string;
+export type GetOnboardingReturnPageApiResponse =
+  /** status 200 Success */ string;
 export type GetOnboardingReturnPageApiArg = {
   accountId: string;
 };
-export type GetOnboardingExpiredPageApiResponse = /** status 200 Success */ string;
+export type GetOnboardingExpiredPageApiResponse =
+  /** status 200 Success */ string;
 export type GetOnboardingExpiredPageApiArg = void;
 export type ReceiveStripeWebhookApiResponse = unknown;
 export type ReceiveStripeWebhookApiArg = {
@@ -862,67 +1103,72 @@ export type MessageAcknowledgement = {
   sentAt: string;
 };
 export type ErrorCode =
-  | 'validation_failed'
-  | 'malformed_request'
-  | 'unauthenticated'
-  | 'forbidden'
-  | 'not_found'
-  | 'payload_too_large'
-  | 'rate_limited'
-  | 'internal_error'
-  | 'code_invalid'
-  | 'mail_unavailable'
-  | 'photo_invalid'
-  | 'photo_too_large'
-  | 'teacher_required'
-  | 'class_not_draft'
-  | 'class_cancelled'
-  | 'class_ended'
-  | 'own_class'
-  | 'class_started'
-  | 'class_full'
-  | 'already_booked'
-  | 'price_changed'
-  | 'payment_method_unavailable'
-  | 'cancellation_deadline_passed'
-  | 'attendance_not_open'
-  | 'booking_state_conflict'
-  | 'booking_expired'
-  | 'payment_failed'
-  | 'provider_unavailable'
-  | 'webhook_signature_invalid';
+  | "validation_failed"
+  | "malformed_request"
+  | "unauthenticated"
+  | "forbidden"
+  | "not_found"
+  | "payload_too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "code_invalid"
+  | "mail_unavailable"
+  | "photo_invalid"
+  | "photo_too_large"
+  | "teacher_required"
+  | "class_not_draft"
+  | "class_cancelled"
+  | "class_ended"
+  | "own_class"
+  | "class_started"
+  | "class_full"
+  | "already_booked"
+  | "price_changed"
+  | "payment_method_unavailable"
+  | "cancellation_deadline_passed"
+  | "attendance_not_open"
+  | "booking_state_conflict"
+  | "booking_expired"
+  | "payment_failed"
+  | "provider_unavailable"
+  | "webhook_signature_invalid";
 export type FieldErrorCode =
-  | 'required'
-  | 'invalid'
-  | 'too_short'
-  | 'too_long'
-  | 'too_small'
-  | 'too_large'
-  | 'invalid_email'
-  | 'invalid_link'
-  | 'wrong_platform'
-  | 'has_upcoming_classes'
-  | 'in_past'
-  | 'location_required'
-  | 'https_required'
-  | 'price_locked'
-  | 'below_enrolled_count'
-  | 'within_cancellation_cutoff'
-  | 'payment_method_required'
-  | 'card_not_set_up'
-  | 'paypal_not_set_up'
-  | 'cash_not_set_up'
-  | 'card_currency_unsupported'
-  | 'paypal_currency_unsupported'
-  | 'card_amount_unsupported'
-  | 'paypal_amount_unsupported'
-  | 'country_unsupported';
+  | "required"
+  | "invalid"
+  | "too_short"
+  | "too_long"
+  | "too_small"
+  | "too_large"
+  | "invalid_email"
+  | "invalid_link"
+  | "wrong_platform"
+  | "has_upcoming_classes"
+  | "in_past"
+  | "location_required"
+  | "https_required"
+  | "price_locked"
+  | "below_enrolled_count"
+  | "within_cancellation_cutoff"
+  | "series_empty"
+  | "series_too_long"
+  | "time_skipped"
+  | "payment_method_required"
+  | "card_not_set_up"
+  | "paypal_not_set_up"
+  | "cash_not_set_up"
+  | "card_currency_unsupported"
+  | "paypal_currency_unsupported"
+  | "card_amount_unsupported"
+  | "paypal_amount_unsupported"
+  | "country_unsupported";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   fieldErrors?: {
     [key: string]: FieldErrorCode;
   };
+  /** The date in a series that fieldErrors refer to */
+  blockingDate?: string;
 };
 export type Message = {
   id: string;
@@ -943,15 +1189,15 @@ export type ReadReceipt = {
   readAt: string;
 };
 export type NotificationType =
-  | 'booking_new'
-  | 'booking_cancelled'
-  | 'class_changed'
-  | 'class_cancelled'
-  | 'payment_received'
-  | 'payment_failed'
-  | 'refund_required'
-  | 'message'
-  | 'reminder';
+  | "booking_new"
+  | "booking_cancelled"
+  | "class_changed"
+  | "class_cancelled"
+  | "payment_received"
+  | "payment_failed"
+  | "refund_required"
+  | "message"
+  | "reminder";
 export type UserSummary = {
   id: string;
   displayName: string;
@@ -965,12 +1211,13 @@ export type NotificationClass = {
   startsAt: string;
   timeZone: string;
 };
-export type PaymentMethod = 'card' | 'paypal' | 'cash';
+export type PaymentMethod = "card" | "paypal" | "cash";
 export type NotificationBooking = {
   id: string;
   student: UserSummary;
   paymentMethod: PaymentMethod | null;
-  refundStatus: ('refund_pending' | 'manual_refund_required' | 'refunded') | null;
+  refundStatus:
+    ("refund_pending" | "manual_refund_required" | "refunded") | null;
   cancelReason: string | null;
   amountMinor: number;
   currency: string;
@@ -984,8 +1231,9 @@ export type Notification = {
   read: boolean;
   createdAt: string;
   details: {
-    cancellationCause?: 'student' | 'teacher' | 'payment_expired' | 'late_payment' | 'refund';
-    changes?: ('time' | 'location' | 'meeting_link' | 'other')[];
+    cancellationCause?:
+      "student" | "teacher" | "payment_expired" | "late_payment" | "refund";
+    changes?: ("time" | "location" | "meeting_link" | "other")[];
     hoursBeforeStart?: number;
   };
   class: NotificationClass | null;
@@ -1000,7 +1248,7 @@ export type SignInResult = {
   isNew: boolean;
 };
 export type SocialLink = {
-  platform: 'instagram' | 'facebook' | 'youtube' | 'tiktok' | 'website';
+  platform: "instagram" | "facebook" | "youtube" | "tiktok" | "website";
   url: string;
 };
 export type TeacherProfile = {
@@ -1055,7 +1303,7 @@ export type ClassSummary = {
   categoryId: string;
   categoryName: string;
   coverPhotoUrl: string | null;
-  format: 'in_person' | 'online' | 'retreat';
+  format: "in_person" | "online" | "retreat";
   startsAt: string;
   timeZone: string;
   durationMin: number;
@@ -1067,7 +1315,7 @@ export type ClassSummary = {
   city: string | null;
   lat: number | null;
   lng: number | null;
-  status: 'draft' | 'published' | 'cancelled' | 'completed';
+  status: "draft" | "published" | "cancelled" | "completed";
 };
 export type Conversation = {
   id: string;
@@ -1117,23 +1365,26 @@ export type ClassPage = {
   items: ClassSummary[];
   nextCursor: string | null;
 };
+export type ClassLevel =
+  "all_levels" | "beginner" | "intermediate" | "advanced";
 export type BookingRefusal =
-  | 'own_class'
-  | 'class_cancelled'
-  | 'already_booked'
-  | 'class_ended'
-  | 'class_started'
-  | 'class_full'
-  | 'payment_method_unavailable';
-export type BookingStatus = 'pending_payment' | 'confirmed' | 'cancelled' | 'attended' | 'no_show';
+  | "own_class"
+  | "class_cancelled"
+  | "already_booked"
+  | "class_ended"
+  | "class_started"
+  | "class_full"
+  | "payment_method_unavailable";
+export type BookingStatus =
+  "pending_payment" | "confirmed" | "cancelled" | "attended" | "no_show";
 export type PaymentStatus =
-  | 'unpaid'
-  | 'pay_at_class'
-  | 'paid'
-  | 'failed'
-  | 'refund_pending'
-  | 'manual_refund_required'
-  | 'refunded';
+  | "unpaid"
+  | "pay_at_class"
+  | "paid"
+  | "failed"
+  | "refund_pending"
+  | "manual_refund_required"
+  | "refunded";
 export type BookingSummary = {
   id: string;
   status: BookingStatus;
@@ -1154,7 +1405,7 @@ export type ClassDetail = {
   categoryId: string;
   categoryName: string;
   coverPhotoUrl: string | null;
-  format: 'in_person' | 'online' | 'retreat';
+  format: "in_person" | "online" | "retreat";
   startsAt: string;
   timeZone: string;
   durationMin: number;
@@ -1166,8 +1417,12 @@ export type ClassDetail = {
   city: string | null;
   lat: number | null;
   lng: number | null;
-  status: 'draft' | 'published' | 'cancelled' | 'completed';
+  status: "draft" | "published" | "cancelled" | "completed";
   description: string;
+  level: ClassLevel | null;
+  language: string;
+  whatToBring: string;
+  seriesId: string | null;
   coverPhotoId: string | null;
   placeId: string | null;
   /** For the teacher and confirmed students only */
@@ -1197,9 +1452,12 @@ export type ClassDetail = {
 export type NewClass = {
   title: string;
   description?: string;
+  level?: ClassLevel | null;
+  language?: string;
+  whatToBring?: string;
   categoryId: string;
   coverPhotoId?: string | null;
-  format: 'in_person' | 'online' | 'retreat';
+  format: "in_person" | "online" | "retreat";
   startsAt: string;
   timeZone: string;
   durationMin: number;
@@ -1268,9 +1526,12 @@ export type CategoryList = {
 export type ClassChanges = {
   title?: string;
   description?: string;
+  level?: ClassLevel | null;
+  language?: string;
+  whatToBring?: string;
   categoryId?: string;
   coverPhotoId?: string | null;
-  format?: 'in_person' | 'online' | 'retreat';
+  format?: "in_person" | "online" | "retreat";
   startsAt?: string;
   timeZone?: string;
   durationMin?: number;
@@ -1289,8 +1550,58 @@ export type ClassCounts = {
   published: number;
   past: number;
 };
+export type Venue = {
+  address: string;
+  lat: number;
+  lng: number;
+  placeId: string | null;
+  timeZone: string;
+};
+export type VenueList = {
+  items: Venue[];
+};
+export type Occurrence = {
+  date: string;
+  /** Null when a clock change skips the start time. That date gets no class */
+  startsAt: string | null;
+};
+export type OccurrenceList = {
+  items: Occurrence[];
+};
+export type NewSeries = {
+  /** Inclusive, in the series' time zone */
+  endDate: string;
+  /** Dates removed from the preview */
+  excludedDates?: string[];
+  weekdays: number[];
+  intervalWeeks: number;
+};
+export type Series = {
+  id: string;
+  weekdays: number[];
+  intervalWeeks: number;
+  /** Inclusive, in the series' time zone */
+  endDate: string;
+  /** The published classes from this one on */
+  followingClassCount: number;
+  /** Their active bookings */
+  followingBookingCount: number;
+  /** False once every class is cancelled */
+  canExtend: boolean;
+};
+export type DateSelection = {
+  /** Inclusive, in the series' time zone */
+  endDate: string;
+  /** Dates removed from the preview */
+  excludedDates?: string[];
+};
 export type CancellationCause =
-  'student' | 'teacher' | 'class_cancelled' | 'expired' | 'payment_failed' | 'refunded';
+  | "student"
+  | "teacher"
+  | "class_cancelled"
+  | "expired"
+  | "payment_failed"
+  | "refunded";
 export type Booking = {
   id: string;
   status: BookingStatus;
@@ -1365,7 +1676,7 @@ export type Payouts = {
   offeredMethods: PaymentMethod[];
   /** The offered ones that the caller set up */
   readyMethods: PaymentMethod[];
-  stripeStatus: 'not_started' | 'incomplete' | 'ready';
+  stripeStatus: "not_started" | "incomplete" | "ready";
   /** The country of the caller's Stripe account */
   stripeCountry: string | null;
   stripeCountries: {
@@ -1441,6 +1752,20 @@ export const {
   useLazyListMyClassesQuery,
   useGetMyClassCountsQuery,
   useLazyGetMyClassCountsQuery,
+  useListRecentVenuesQuery,
+  useLazyListRecentVenuesQuery,
+  usePreviewSeriesQuery,
+  useLazyPreviewSeriesQuery,
+  usePublishSeriesMutation,
+  useGetClassSeriesQuery,
+  useLazyGetClassSeriesQuery,
+  useUpdateFollowingClassesMutation,
+  useCancelFollowingClassesMutation,
+  useListSeriesClassesQuery,
+  useLazyListSeriesClassesQuery,
+  usePreviewSeriesExtensionQuery,
+  useLazyPreviewSeriesExtensionQuery,
+  useExtendSeriesMutation,
   useCreateBookingMutation,
   useListEnrollmentsQuery,
   useLazyListEnrollmentsQuery,
