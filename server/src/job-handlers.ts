@@ -1,3 +1,4 @@
+import { deletionJobHandlers } from './account-deletion/deletion-job-handlers.js';
 import { authJobHandlers } from './auth/auth-job-handlers.js';
 import { classJobHandlers } from './classes/class-job-handlers.js';
 import { discoveryJobHandlers } from './discovery/discovery-job-handlers.js';
@@ -13,4 +14,5 @@ export const jobHandlers: JobHandler[] = [
   ...notificationJobHandlers,
   ...classJobHandlers,
   ...paymentJobHandlers,
+  ...deletionJobHandlers,
 ];

@@ -1,3 +1,5 @@
+import { deletionPageRoutes } from './account-deletion/deletion-page-routes.js';
+import { deletionRoutes } from './account-deletion/deletion-routes.js';
 import { authRoutes } from './auth/auth-routes.js';
 import { bookingRoutes } from './bookings/booking-routes.js';
 import { enrollmentRoutes } from './bookings/enrollment-routes.js';
@@ -9,6 +11,7 @@ import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
 import { notificationRoutes } from './notifications/notification-routes.js';
+import { policyRoutes } from './pages/policy-routes.js';
 import { paymentRoutes } from './payments/payment-routes.js';
 import { payoutRoutes } from './payments/payout-routes.js';
 import { webhookRoutes } from './payments/webhook-routes.js';
@@ -33,4 +36,7 @@ export const routes: Route[] = [
   ...paymentRoutes,
   ...payoutRoutes,
   ...webhookRoutes,
+  ...deletionRoutes,
+  ...deletionPageRoutes,
+  ...policyRoutes,
 ];

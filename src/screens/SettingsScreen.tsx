@@ -11,12 +11,18 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { Section } from '../components/common/Section';
 import { StackHeader } from '../components/common/StackHeader';
 import { NotificationToggles } from '../components/notifications/NotificationToggles';
+import { DeleteAccountSheet } from '../components/profile/DeleteAccountSheet';
 import { SignOutSheet } from '../components/profile/SignOutSheet';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
+import { useEnvironment } from '../contexts/EnvironmentContext';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 
 export function SettingsScreen(): ReactElement {
   const user = useCurrentUser();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const { apiUrl } = useEnvironment();
+  const openUrl = useOpenUrl();
+  const [visibleSheet, setVisibleSheet] = useState<'signOut' | 'deletion' | null>(null);
+  const closeSheet = (): void => setVisibleSheet(null);
   return (
     <Screen>
       <StackHeader title="Settings" />
@@ -25,6 +31,16 @@ export function SettingsScreen(): ReactElement {
           <NotificationToggles />
         </Section>
         <CalendarSettings />
+        <Section title="Privacy and safety">
+          <ListCard>
+            <ListRow
+              icon="lock-closed-outline"
+              title="Your data"
+              description="What we keep, and why"
+              onPress={() => openUrl(`${apiUrl}/privacy`)}
+            />
+          </ListCard>
+        </Section>
         <Section title="Account">
           <ListCard>
             <ListRow
@@ -32,7 +48,14 @@ export function SettingsScreen(): ReactElement {
               tone="muted"
               title="Sign out"
               description={user.email}
-              onPress={() => setIsSignOutVisible(true)}
+              onPress={() => setVisibleSheet('signOut')}
+            />
+            <ListRow
+              icon="trash-outline"
+              tone="danger"
+              title="Delete account"
+              description="Remove your profile and data"
+              onPress={() => setVisibleSheet('deletion')}
             />
           </ListCard>
         </Section>
@@ -43,7 +66,8 @@ export function SettingsScreen(): ReactElement {
           </AppText>
         </Row>
       </ScrollContent>
-      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
+      <SignOutSheet isVisible={visibleSheet === 'signOut'} onClose={closeSheet} />
+      <DeleteAccountSheet isVisible={visibleSheet === 'deletion'} onClose={closeSheet} />
     </Screen>
   );
 }

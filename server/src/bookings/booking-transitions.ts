@@ -31,7 +31,7 @@ export type BookingEvent =
   | { type: 'method_changed'; paymentMethod: PaymentMethod }
   | { type: 'checkout_opened'; paymentId: string }
   | { type: 'payment_succeeded'; paymentId: string; paymentMethod: PaymentMethod }
-  | { type: 'payment_expired' | 'cash_received' | 'refund_returned' }
+  | { type: 'payment_expired' | 'forfeited' | 'cash_received' | 'refund_returned' }
   | { type: 'duplicate_refund_changed'; duplicateRefundDueMinor: number }
   | { type: 'cancelled'; cause: 'student' | 'teacher' | 'class_cancelled'; reason?: string }
   | { type: 'attendance_recorded'; status: AttendanceStatus };
@@ -71,9 +71,15 @@ export function getRefundDueMinor(booking: BookingState): number {
   return remainderMinor + booking.duplicateRefundDueMinor;
 }
 
+/** Deleting an account cancels a booking after the cutoff too, and the teacher keeps its payment. */
+function isForfeited({ status, paymentStatus, amountMinor }: BookingState): boolean {
+  return status === 'cancelled' && paymentStatus === 'paid' && amountMinor > 0;
+}
+
 /** A checkout that is not needed gets closed, and anything that it captured gets refunded. */
 export function isPaymentNeeded(booking: BookingState, paymentId: string): boolean {
-  return booking.status !== 'cancelled' && booking.paymentId === paymentId;
+  const isKept = booking.status !== 'cancelled' || isForfeited(booking);
+  return isKept && booking.paymentId === paymentId;
 }
 
 function getCancelledPaymentStatus({ paymentStatus, paymentMethod }: BookingState): PaymentStatus {
@@ -135,7 +141,17 @@ export function getBookingChanges(booking: BookingState, event: BookingEvent): C
       return booking.paymentStatus === 'pay_at_class' ? { paymentStatus: 'paid' } : null;
     case 'attendance_recorded':
       return isConfirmedStatus(booking.status) ? { status: event.status } : null;
+    case 'forfeited':
+      if (booking.status === 'cancelled') return null;
+      return {
+        status: 'cancelled',
+        cancellationCause: 'student',
+        paymentStatus: booking.paymentStatus === 'paid' ? 'paid' : 'unpaid',
+      };
     case 'cancelled':
+      if (isForfeited(booking) && event.cause === 'class_cancelled') {
+        return { paymentStatus: getCancelledPaymentStatus(booking) };
+      }
       if (booking.status === 'cancelled') return null;
       return {
         status: 'cancelled',

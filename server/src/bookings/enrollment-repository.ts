@@ -30,7 +30,7 @@ export function getEnrollment(database: Database, bookingId: string): Promise<En
   return queryRow(database, `${SELECT_ENROLLMENTS} WHERE bookings.id = $1`, [bookingId]);
 }
 
-/** A cancelled booking is listed when it involves a refund or was cancelled with the class. */
+/** A cancelled booking is listed when it involves money or was cancelled with the class. */
 export async function listEnrollments(
   database: Database,
   classId: string,
@@ -44,6 +44,7 @@ export async function listEnrollments(
          bookings.status <> 'cancelled'
          OR cancellation_cause = 'class_cancelled'
          OR payment_status IN ('refund_pending', 'manual_refund_required', 'refunded')
+         OR (payment_status = 'paid' AND amount_minor > 0)
          OR duplicate_refund_due_minor > 0
        )
        AND ($2::integer IS NULL OR (sort_rank, bookings.created_at, bookings.id) > ($2, $3, $4))
@@ -61,7 +62,7 @@ export function getEnrollmentTotals(
   return queryRow(
     database,
     `SELECT
-       count(*) AS "enrolledCount",
+       count(*) FILTER (WHERE status <> 'cancelled') AS "enrolledCount",
        coalesce(
          sum(amount_minor - refunded_amount_minor) FILTER (WHERE payment_status = 'paid'), 0
        )::bigint AS "receivedMinor",
@@ -69,7 +70,7 @@ export function getEnrollmentTotals(
          sum(amount_minor) FILTER (WHERE payment_status IN ('unpaid', 'failed', 'pay_at_class')), 0
        )::bigint AS "stillToPayMinor"
      FROM bookings
-     WHERE class_id = $1 AND status <> 'cancelled'`,
+     WHERE class_id = $1 AND (status <> 'cancelled' OR payment_status = 'paid')`,
     [classId],
   );
 }

@@ -5,5 +5,7 @@ export interface Email {
 }
 
 export interface Mailer {
+  /** Also published as the contact address, so its mailbox must be read. */
+  senderAddress: string;
   sendEmail: (email: Email) => Promise<void>;
 }

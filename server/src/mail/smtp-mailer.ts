@@ -11,6 +11,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
+    senderAddress: from,
     async sendEmail(email) {
       try {
         await transport.sendMail({ from, ...email });

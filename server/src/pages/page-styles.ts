@@ -59,6 +59,7 @@ export const PAGE_STYLES = `
     font: 500 1rem system-ui, sans-serif; text-decoration: none; cursor: pointer;
   }
   .button:active { transform: scale(0.98); }
+  .button.danger { background: var(--danger-foreground); color: var(--surface); }
   .button.tint { background: var(--brand-tint); color: var(--brand-foreground); }
 
   .success { --foreground: var(--success-foreground); --tint: var(--success-tint); }

@@ -1,10 +1,9 @@
-import { addSeconds } from 'date-fns';
-import { secondsInHour } from 'date-fns/constants';
 import { reconcilePaymentJob, type Reconciliation } from '../bookings/booking-jobs.js';
 import { getBooking } from '../bookings/booking-repository.js';
 import { isPaymentNeeded } from '../bookings/booking-transitions.js';
 import type { AppContext } from '../context.js';
 import { enqueueJob } from '../jobs/job.js';
+import { getRetryTime } from '../jobs/retry-time.js';
 import { getProvider, type CheckoutState } from './payment-provider.js';
 import {
   getPayment,
@@ -14,9 +13,6 @@ import {
 } from './payment-repository.js';
 import { applyCheckoutState } from './payment-service.js';
 import { applyRefundState } from './refund-service.js';
-
-const FIRST_RETRY_DELAY_SECONDS = 10;
-const MAX_RETRY_DELAY_SECONDS = secondsInHour;
 
 /** Returns the payment if its booking does not need it and it is still open or still holds money. */
 async function findUnsettledPayment(
@@ -64,14 +60,10 @@ export async function reconcilePayment(
   }
   if (!(await findUnsettledPayment(context, paymentId))) return;
 
-  const delaySeconds = Math.min(
-    FIRST_RETRY_DELAY_SECONDS * 2 ** retryCount,
-    MAX_RETRY_DELAY_SECONDS,
-  );
   await enqueueJob(
     context.pool,
     reconcilePaymentJob,
     { paymentId, retryCount: retryCount + 1 },
-    { runAt: addSeconds(new Date(), delaySeconds), key: paymentId },
+    { runAt: getRetryTime(retryCount), key: paymentId },
   );
 }

@@ -36,12 +36,19 @@ const SELECT_USER = `
   JOIN teacher_profiles ON teacher_profiles.user_id = users.id
   WHERE users.id = $1`;
 
+const SELECT_USER_ID = 'SELECT id FROM users WHERE email = $1';
+
 export function getUser(database: Database, userId: string): Promise<User> {
   return queryRow(database, SELECT_USER, [userId]);
 }
 
 export function lockUser(transaction: Transaction, userId: string): Promise<User> {
   return queryRow(transaction, `${SELECT_USER} FOR NO KEY UPDATE`, [userId]);
+}
+
+export async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {
+  const user = await queryOptionalRow<{ id: string }>(database, SELECT_USER_ID, [email]);
+  return user?.id ?? null;
 }
 
 export async function findOrInsertUser(
@@ -64,11 +71,7 @@ export async function findOrInsertUser(
   );
   if (insertedUser) return { userId: insertedUser.id, isNew: true };
 
-  const existingUser = await queryRow<{ id: string }>(
-    database,
-    'SELECT id FROM users WHERE email = $1',
-    [email],
-  );
+  const existingUser = await queryRow<{ id: string }>(database, SELECT_USER_ID, [email]);
   return { userId: existingUser.id, isNew: false };
 }
 

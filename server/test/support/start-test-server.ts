@@ -28,6 +28,7 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
       paymentProviders: createPaymentProviders(provider.environment),
       pushGateway,
       mailer: {
+        senderAddress: 'hello@tadasa.example',
         async sendEmail(email) {
           sentEmails.push(email);
         },

@@ -63,6 +63,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Me", "Classes", "Teachers"],
       }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
       updateTeacherProfile: build.mutation<
         UpdateTeacherProfileApiResponse,
         UpdateTeacherProfileApiArg
@@ -692,6 +696,49 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getDeletionEffects: build.query<
+        GetDeletionEffectsApiResponse,
+        GetDeletionEffectsApiArg
+      >({
+        query: () => ({ url: `/me/deletion-effects` }),
+        providesTags: ["Bookings", "Classes"],
+      }),
+      getDeletionPage: build.query<
+        GetDeletionPageApiResponse,
+        GetDeletionPageApiArg
+      >({
+        query: () => ({ url: `/account-deletion` }),
+        providesTags: [],
+      }),
+      submitDeletionEmail: build.mutation<
+        SubmitDeletionEmailApiResponse,
+        SubmitDeletionEmailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account-deletion/code`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      submitDeletionCode: build.mutation<
+        SubmitDeletionCodeApiResponse,
+        SubmitDeletionCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account-deletion/confirm`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      getPrivacyPage: build.query<
+        GetPrivacyPageApiResponse,
+        GetPrivacyPageApiArg
+      >({
+        query: () => ({ url: `/privacy` }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -736,6 +783,8 @@ export type UpdateMeApiArg = {
     }[];
   };
 };
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
 export type UpdateTeacherProfileApiResponse =
   /** status 200 Success */ TeacherProfile;
 export type UpdateTeacherProfileApiArg = {
@@ -1093,6 +1142,26 @@ export type ReceivePaypalWebhookApiResponse = unknown;
 export type ReceivePaypalWebhookApiArg = {
   body: Blob;
 };
+export type GetDeletionEffectsApiResponse =
+  /** status 200 Success */ DeletionEffects;
+export type GetDeletionEffectsApiArg = void;
+export type GetDeletionPageApiResponse = /** status 200 Success */ string;
+export type GetDeletionPageApiArg = void;
+export type SubmitDeletionEmailApiResponse = /** status 200 Success */ string;
+export type SubmitDeletionEmailApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type SubmitDeletionCodeApiResponse = /** status 200 Success */ string;
+export type SubmitDeletionCodeApiArg = {
+  body: {
+    email: string;
+    code: string;
+  };
+};
+export type GetPrivacyPageApiResponse = /** status 200 Success */ string;
+export type GetPrivacyPageApiArg = void;
 export type OutgoingMessage = {
   tempId: string;
   conversationId: string;
@@ -1688,6 +1757,14 @@ export type OnboardingLink = {
   /** Works once, for a few minutes */
   url: string;
 };
+export type DeletionEffects = {
+  /** The caller's upcoming bookings */
+  cancelledBookingCount: number;
+  /** Of those, the paid ones that are past the cutoff */
+  forfeitedBookingCount: number;
+  /** The caller's upcoming classes that have students */
+  cancelledClassCount: number;
+};
 export const {
   useConnectSocketQuery,
   useLazyConnectSocketQuery,
@@ -1699,6 +1776,7 @@ export const {
   useGetMeQuery,
   useLazyGetMeQuery,
   useUpdateMeMutation,
+  useDeleteMeMutation,
   useUpdateTeacherProfileMutation,
   useUploadPhotoMutation,
   useGetPhotoQuery,
@@ -1792,4 +1870,12 @@ export const {
   useLazyGetOnboardingExpiredPageQuery,
   useReceiveStripeWebhookMutation,
   useReceivePaypalWebhookMutation,
+  useGetDeletionEffectsQuery,
+  useLazyGetDeletionEffectsQuery,
+  useGetDeletionPageQuery,
+  useLazyGetDeletionPageQuery,
+  useSubmitDeletionEmailMutation,
+  useSubmitDeletionCodeMutation,
+  useGetPrivacyPageQuery,
+  useLazyGetPrivacyPageQuery,
 } = injectedRtkApi;

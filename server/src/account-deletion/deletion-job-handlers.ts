@@ -1,0 +1,9 @@
+import { defineJobHandler } from '../jobs/job.js';
+import { repeatErasureJob, settleDeletedAccountJob } from './deletion-jobs.js';
+import { repeatErasure } from './deletion-service.js';
+import { settleDeletedAccount } from './settle-deleted-account.js';
+
+export const deletionJobHandlers = [
+  defineJobHandler(settleDeletedAccountJob, settleDeletedAccount),
+  defineJobHandler(repeatErasureJob, ({ pool }, { userId }) => repeatErasure(pool, userId)),
+];

@@ -1,0 +1,41 @@
+import { executeStatement, type Transaction } from '../database/queries.js';
+
+const DELETED_USER_NAME = 'Anonymous';
+
+/** A table that holds personal data needs a statement here. `$1` is the user's id. */
+const ERASURE_STATEMENTS = [
+  'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
+  'DELETE FROM sessions WHERE user_id = $1',
+  'DELETE FROM notifications WHERE user_id = $1',
+  'DELETE FROM notification_settings WHERE user_id = $1',
+  'DELETE FROM messages WHERE sender_id = $1',
+  `DELETE FROM conversations
+   WHERE $1 IN (first_member_id, second_member_id)
+     AND NOT EXISTS (SELECT FROM messages WHERE conversation_id = conversations.id)`,
+  'DELETE FROM photos WHERE owner_id = $1',
+  'UPDATE categories SET created_by = NULL WHERE created_by = $1',
+  // A class with bookings stays in its students' history. Its venue can be the teacher's home.
+  `UPDATE classes
+   SET description = '', address = NULL, lat = NULL, lng = NULL, meeting_url = NULL
+   WHERE teacher_id = $1`,
+  'DELETE FROM teacher_profiles WHERE user_id = $1',
+  'INSERT INTO teacher_profiles (user_id) VALUES ($1)',
+];
+
+/** The `users` row stays, anonymous, for the bookings and payments that refer to it. */
+export async function erasePersonalData(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  for (const sql of ERASURE_STATEMENTS) await executeStatement(transaction, sql, [userId]);
+  await executeStatement(
+    transaction,
+    `UPDATE users
+     SET email = NULL, display_name = $2, normalized_display_name = '', bio = '',
+         home_city = NULL, home_lat = NULL, home_lng = NULL, is_teacher = false,
+         social_links = '[]', deleted_at = coalesce(deleted_at, $3)
+     WHERE id = $1`,
+    [userId, DELETED_USER_NAME, now],
+  );
+}
