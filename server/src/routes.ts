@@ -16,6 +16,7 @@ import { paymentRoutes } from './payments/payment-routes.js';
 import { payoutRoutes } from './payments/payout-routes.js';
 import { webhookRoutes } from './payments/webhook-routes.js';
 import { photoRoutes } from './photos/photo-routes.js';
+import { reviewRoutes } from './reviews/review-routes.js';
 import { seriesRoutes } from './series/series-routes.js';
 import { userRoutes } from './users/user-routes.js';
 
@@ -33,6 +34,7 @@ export const routes: Route[] = [
   ...seriesRoutes,
   ...bookingRoutes,
   ...enrollmentRoutes,
+  ...reviewRoutes,
   ...paymentRoutes,
   ...payoutRoutes,
   ...webhookRoutes,

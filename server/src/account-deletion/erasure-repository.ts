@@ -12,6 +12,14 @@ const ERASURE_STATEMENTS = [
   `DELETE FROM conversations
    WHERE $1 IN (first_member_id, second_member_id)
      AND NOT EXISTS (SELECT FROM messages WHERE conversation_id = conversations.id)`,
+  // Every writer locks a review before its teacher's rating. The orders rule out a deadlock.
+  'SELECT FROM reviews WHERE $1 IN (student_id, teacher_id) ORDER BY id FOR UPDATE',
+  `SELECT
+   FROM teacher_ratings
+   WHERE teacher_id IN (SELECT teacher_id FROM reviews WHERE $1 IN (student_id, teacher_id))
+   ORDER BY teacher_id
+   FOR NO KEY UPDATE`,
+  'DELETE FROM reviews WHERE $1 IN (student_id, teacher_id)',
   'DELETE FROM photos WHERE owner_id = $1',
   'UPDATE categories SET created_by = NULL WHERE created_by = $1',
   // A class with bookings stays in its students' history. Its venue can be the teacher's home.

@@ -48,6 +48,12 @@ const SELECT_BOOKINGS = `
   FROM bookings
   JOIN classes ON classes.id = bookings.class_id`;
 
+/** The query needs `bookings`, `classes` and the current time as `$2`. */
+export const IS_UPCOMING_CONDITION = `(
+  bookings.status <> 'cancelled'
+  AND classes.starts_at + classes.duration_min * interval '1 minute' > $2
+)`;
+
 const SELECTION_BY_PERIOD = {
   upcoming: { isUpcoming: true, direction: 'ASC', cursorOperator: '>' },
   past: { isUpcoming: false, direction: 'DESC', cursorOperator: '<' },
@@ -92,14 +98,11 @@ export async function listStudentBookings(
     database,
     `${SELECT_BOOKINGS}
      WHERE bookings.student_id = $1
-       AND $2 = (
-         bookings.status <> 'cancelled'
-         AND classes.starts_at + classes.duration_min * interval '1 minute' > $3
-       )
+       AND ${IS_UPCOMING_CONDITION} = $3
        AND ($4::timestamptz IS NULL OR (classes.starts_at, bookings.id) ${cursorOperator} ($4, $5))
      ORDER BY classes.starts_at ${direction}, bookings.id ${direction}
      LIMIT $6`,
-    [studentId, isUpcoming, now, cursor?.timestamp, cursor?.id, limit + 1],
+    [studentId, now, isUpcoming, cursor?.timestamp, cursor?.id, limit + 1],
   );
   return createPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
 }

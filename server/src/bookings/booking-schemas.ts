@@ -54,9 +54,31 @@ const sharedFieldsSchema = bookingSummarySchema
     cancelReason: z.string().nullable().describe("The teacher's words"),
   });
 
+/** The part of a review that its booking shows. It is here because `reviews` imports `bookings`. */
+export const reviewSummarySchema = z
+  .object({
+    id: idSchema,
+    rating: z.int(),
+    text: z.string(),
+    reply: z.string().nullable().describe("The teacher's words"),
+  })
+  .meta({ id: 'ReviewSummary' });
+
+/** Each is null or false for an upcoming booking. */
+const pastBookingFieldsSchema = z.object({
+  review: reviewSummarySchema.nullable(),
+  canReview: z.boolean().describe('Whether the student can add a review now'),
+  canBookAgain: z.boolean().describe('False when the teacher no longer teaches'),
+  nextClassId: idSchema
+    .nullable()
+    .describe('The same class if it has not started, else the next date of its series'),
+});
+export type PastBookingFields = z.output<typeof pastBookingFieldsSchema>;
+
 export const bookingSchema = sharedFieldsSchema
   .extend({
     ...bookingSummarySchema.shape,
+    ...pastBookingFieldsSchema.shape,
     class: classSummarySchema,
     classRevision: z.int(),
     meetingUrl: z.string().nullable().describe('Set once the booking is confirmed'),

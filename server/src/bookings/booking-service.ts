@@ -18,8 +18,21 @@ import {
   lockBooking,
   type BookingRow,
 } from './booking-repository.js';
-import { bookingSchema, type Booking, type MyBookingsQuery } from './booking-schemas.js';
+import {
+  bookingSchema,
+  type Booking,
+  type MyBookingsQuery,
+  type PastBookingFields,
+} from './booking-schemas.js';
 import { getRefundDueMinor } from './booking-transitions.js';
+import { getPastFieldsByBookingId } from './past-booking-repository.js';
+
+const UPCOMING_BOOKING_FIELDS: PastBookingFields = {
+  review: null,
+  canReview: false,
+  canBookAgain: false,
+  nextClassId: null,
+};
 
 /** The booking's other party gets `forbidden`; to anyone else the booking does not exist. */
 export async function getBookingAs(
@@ -36,11 +49,17 @@ export async function getBookingAs(
   throw new ApiError('forbidden', `User ${userId} is not the ${role} of booking ${bookingId}`);
 }
 
-export function buildBooking(booking: BookingRow, classSummary: ClassSummary, now: Date): Booking {
+export function buildBooking(
+  booking: BookingRow,
+  classSummary: ClassSummary,
+  now: Date,
+  pastFields = UPCOMING_BOOKING_FIELDS,
+): Booking {
   // Parsing drops the fields of both rows that the response does not declare.
   return bookingSchema.parse({
     ...booking,
     ...buildBookingSummary(booking, booking.startsAt, now),
+    ...pastFields,
     class: classSummary,
     refundDueMinor: getRefundDueMinor(booking),
     meetingUrl: isConfirmedStatus(booking.status) ? booking.meetingUrl : null,
@@ -54,7 +73,12 @@ export async function getMyBooking(
   bookingId: string,
 ): Promise<Booking> {
   const booking = await getBookingAs(pool, 'student', userId, bookingId);
-  return buildBooking(booking, await getVisibleClass(pool, userId, booking.classId), new Date());
+  const now = new Date();
+  const [yogaClass, pastFieldsById] = await Promise.all([
+    getVisibleClass(pool, userId, booking.classId),
+    getPastFieldsByBookingId(pool, [bookingId], now),
+  ]);
+  return buildBooking(booking, yogaClass, now, pastFieldsById.get(bookingId));
 }
 
 export async function listMyBookings(
@@ -65,10 +89,15 @@ export async function listMyBookings(
   const now = new Date();
   const page = await listStudentBookings(pool, userId, query, now);
   const classIds = page.items.map(({ classId }) => classId);
-  const classSummaryById = await getClassSummariesById(pool, classIds);
+  const pastBookingIds = query.period === 'past' ? page.items.map(({ id }) => id) : [];
+  const [classSummaryById, pastFieldsById] = await Promise.all([
+    getClassSummariesById(pool, classIds),
+    getPastFieldsByBookingId(pool, pastBookingIds, now),
+  ]);
   const items = page.items.flatMap((booking) => {
     const classSummary = classSummaryById.get(booking.classId);
-    return classSummary ? [buildBooking(booking, classSummary, now)] : [];
+    const pastFields = pastFieldsById.get(booking.id);
+    return classSummary ? [buildBooking(booking, classSummary, now, pastFields)] : [];
   });
   return { ...page, items };
 }

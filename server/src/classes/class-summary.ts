@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../http/field-schemas.js';
 import { createPageSchema } from '../http/pagination.js';
+import { buildTeacherRatingSql, teacherRatingSchema } from '../users/teacher-rating.js';
 import { userSummarySchema } from '../users/user-schemas.js';
 import { buildUserSummarySql } from '../users/user-summary-sql.js';
 
@@ -12,6 +13,7 @@ export const classSummarySchema = z
     id: idSchema,
     teacherId: idSchema,
     teacher: userSummarySchema,
+    teacherRating: teacherRatingSchema.nullable(),
     title: z.string(),
     categoryId: idSchema,
     categoryName: z.string(),
@@ -40,6 +42,7 @@ export const CLASS_SUMMARY_COLUMNS = `
   classes.id,
   classes.teacher_id AS "teacherId",
   ${buildUserSummarySql('teachers')} AS teacher,
+  ${buildTeacherRatingSql('classes.teacher_id')} AS "teacherRating",
   classes.title,
   classes.category_id AS "categoryId",
   categories.name AS "categoryName",

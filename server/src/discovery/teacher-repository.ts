@@ -1,4 +1,5 @@
 import { queryOptionalRow, type Database } from '../database/queries.js';
+import { buildTeacherRatingSql } from '../users/teacher-rating.js';
 import type { Teacher } from './teacher-schemas.js';
 
 /** A user who has turned off "I teach" keeps the profile that their past classes link to. */
@@ -18,6 +19,7 @@ export function findTeacher(
        users.social_links AS "socialLinks",
        teacher_profiles.styles,
        teacher_profiles.years_experience AS "yearsExperience",
+       ${buildTeacherRatingSql('users.id')} AS rating,
        (
          SELECT count(*) FROM class_search WHERE teacher_id = $1 AND starts_at > $2
        ) AS "upcomingClassCount",

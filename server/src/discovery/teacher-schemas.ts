@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../http/field-schemas.js';
+import { teacherRatingSchema } from '../users/teacher-rating.js';
 import { socialLinkSchema, userSummarySchema } from '../users/user-schemas.js';
 
 export const teacherParamsSchema = z.object({ teacherId: idSchema });
@@ -12,6 +13,7 @@ export const teacherSchema = userSummarySchema
     socialLinks: z.array(socialLinkSchema),
     styles: z.array(z.string()),
     yearsExperience: z.int(),
+    rating: teacherRatingSchema.nullable(),
     upcomingClassCount: z.int(),
     classesTaughtCount: z.int().describe('Completed classes'),
     studentsServedCount: z.int().describe('Their distinct confirmed or attended students'),

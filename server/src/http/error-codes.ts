@@ -35,6 +35,10 @@ export const STATUS_BY_ERROR_CODE = {
   attendance_not_open: 409,
   booking_state_conflict: 409,
 
+  // Reviews
+  review_not_allowed: 409,
+  already_reviewed: 409,
+
   // Payments
   booking_expired: 409,
   payment_failed: 402,

@@ -15,6 +15,7 @@ export type ResourceTag =
   | 'Classes'
   | 'Teachers'
   | 'Bookings'
+  | 'Reviews'
   | 'Conversations'
   | 'Messages'
   | 'Notifications';

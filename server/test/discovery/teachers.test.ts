@@ -33,6 +33,7 @@ describe('GET /teachers/{teacherId}', () => {
       id: teacher.id,
       displayName: 'Inés Ferrer',
       photoUrl: null,
+      rating: null,
       bio: 'Slow vinyasa by the sea.',
       homeCity: 'Barcelona, Spain',
       socialLinks: [{ platform: 'instagram', url: 'https://instagram.com/ines' }],

@@ -38,6 +38,9 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiError['code'], string> = {
   attendance_not_open: 'Attendance opens 30 minutes before class.',
   booking_state_conflict: 'This booking has just changed. Check its status.',
 
+  review_not_allowed: 'You can review a class after you’ve taken it.',
+  already_reviewed: 'You’ve already reviewed this class.',
+
   booking_expired: 'The time to pay ran out, so the spot was released.',
   payment_failed: 'Your payment didn’t go through.',
   provider_unavailable: 'The payment service isn’t answering. Try again in a moment.',

@@ -8,6 +8,7 @@ export const addTagTypes = [
   "Messages",
   "Categories",
   "Bookings",
+  "Reviews",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -607,6 +608,69 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Bookings", "Classes", "Teachers"],
       }),
+      listTeacherReviews: build.query<
+        ListTeacherReviewsApiResponse,
+        ListTeacherReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Reviews"],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/reviews`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Reviews", "Bookings", "Classes"],
+        },
+      ),
+      updateReview: build.mutation<UpdateReviewApiResponse, UpdateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reviews/${encodeURIComponent(String(queryArg.reviewId))}`,
+            method: "PATCH",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Reviews", "Bookings", "Classes"],
+        },
+      ),
+      deleteReview: build.mutation<DeleteReviewApiResponse, DeleteReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reviews/${encodeURIComponent(String(queryArg.reviewId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Reviews", "Bookings", "Classes"],
+        },
+      ),
+      saveReviewReply: build.mutation<
+        SaveReviewReplyApiResponse,
+        SaveReviewReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.reviewId))}/reply`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
+      deleteReviewReply: build.mutation<
+        DeleteReviewReplyApiResponse,
+        DeleteReviewReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reviews/${encodeURIComponent(String(queryArg.reviewId))}/reply`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reviews"],
+      }),
       openCheckout: build.mutation<OpenCheckoutApiResponse, OpenCheckoutApiArg>(
         {
           query: (queryArg) => ({
@@ -1097,6 +1161,44 @@ export type CancelClassApiArg = {
     reason: string;
   };
 };
+export type ListTeacherReviewsApiResponse =
+  /** status 200 Success */ ReviewPage;
+export type ListTeacherReviewsApiArg = {
+  teacherId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateReviewApiResponse = /** status 201 Success */ Review;
+export type CreateReviewApiArg = {
+  bookingId: string;
+  body: {
+    rating: number;
+    text?: string;
+  };
+};
+export type UpdateReviewApiResponse = /** status 200 Success */ Review;
+export type UpdateReviewApiArg = {
+  reviewId: string;
+  body: {
+    rating?: number;
+    text?: string;
+  };
+};
+export type DeleteReviewApiResponse = unknown;
+export type DeleteReviewApiArg = {
+  reviewId: string;
+};
+export type SaveReviewReplyApiResponse = /** status 200 Success */ Review;
+export type SaveReviewReplyApiArg = {
+  reviewId: string;
+  body: {
+    text: string;
+  };
+};
+export type DeleteReviewReplyApiResponse = /** status 200 Success */ Review;
+export type DeleteReviewReplyApiArg = {
+  reviewId: string;
+};
 export type OpenCheckoutApiResponse = /** status 200 Success */ Checkout;
 export type OpenCheckoutApiArg = {
   bookingId: string;
@@ -1197,6 +1299,8 @@ export type ErrorCode =
   | "cancellation_deadline_passed"
   | "attendance_not_open"
   | "booking_state_conflict"
+  | "review_not_allowed"
+  | "already_reviewed"
   | "booking_expired"
   | "payment_failed"
   | "provider_unavailable"
@@ -1364,10 +1468,15 @@ export type NotificationSettings = {
   messages: boolean;
   reminders: boolean;
 };
+export type TeacherRating = {
+  average: number;
+  count: number;
+};
 export type ClassSummary = {
   id: string;
   teacherId: string;
   teacher: UserSummary;
+  teacherRating: TeacherRating | null;
   title: string;
   categoryId: string;
   categoryName: string;
@@ -1470,6 +1579,7 @@ export type ClassDetail = {
   id: string;
   teacherId: string;
   teacher: UserSummary;
+  teacherRating: TeacherRating | null;
   title: string;
   categoryId: string;
   categoryName: string;
@@ -1578,6 +1688,7 @@ export type Teacher = {
   socialLinks: SocialLink[];
   styles: string[];
   yearsExperience: number;
+  rating: TeacherRating | null;
   upcomingClassCount: number;
   /** Completed classes */
   classesTaughtCount: number;
@@ -1671,6 +1782,13 @@ export type CancellationCause =
   | "expired"
   | "payment_failed"
   | "refunded";
+export type ReviewSummary = {
+  id: string;
+  rating: number;
+  text: string;
+  /** The teacher's words */
+  reply: string | null;
+};
 export type Booking = {
   id: string;
   status: BookingStatus;
@@ -1692,6 +1810,13 @@ export type Booking = {
   paymentDeadline: string | null;
   /** Whether the student can cancel now */
   canCancel: boolean;
+  review: ReviewSummary | null;
+  /** Whether the student can add a review now */
+  canReview: boolean;
+  /** False when the teacher no longer teaches */
+  canBookAgain: boolean;
+  /** The same class if it has not started, else the next date of its series */
+  nextClassId: string | null;
   class: ClassSummary;
   classRevision: number;
   /** Set once the booking is confirmed */
@@ -1733,6 +1858,21 @@ export type EnrollmentPage = {
 };
 export type BookingPage = {
   items: Booking[];
+  nextCursor: string | null;
+};
+export type Review = {
+  id: string;
+  rating: number;
+  text: string;
+  /** The teacher's words */
+  reply: string | null;
+  student: UserSummary;
+  teacherId: string;
+  classTitle: string;
+  createdAt: string;
+};
+export type ReviewPage = {
+  items: Review[];
   nextCursor: string | null;
 };
 export type Checkout = {
@@ -1856,6 +1996,13 @@ export const {
   useRecordAttendanceMutation,
   useRemoveEnrollmentMutation,
   useCancelClassMutation,
+  useListTeacherReviewsQuery,
+  useLazyListTeacherReviewsQuery,
+  useCreateReviewMutation,
+  useUpdateReviewMutation,
+  useDeleteReviewMutation,
+  useSaveReviewReplyMutation,
+  useDeleteReviewReplyMutation,
   useOpenCheckoutMutation,
   useMarkRefundReturnedMutation,
   useGetCheckoutReturnPageQuery,
