@@ -1,6 +1,7 @@
 import { deletionPageRoutes } from './account-deletion/deletion-page-routes.js';
 import { deletionRoutes } from './account-deletion/deletion-routes.js';
 import { authRoutes } from './auth/auth-routes.js';
+import { blockRoutes } from './blocks/block-routes.js';
 import { bookingRoutes } from './bookings/booking-routes.js';
 import { enrollmentRoutes } from './bookings/enrollment-routes.js';
 import { chatRoutes } from './chat/chat-routes.js';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...notificationRoutes,
   ...chatRoutes,
+  ...blockRoutes,
   ...geocodingRoutes,
   ...discoveryRoutes,
   ...categoryRoutes,

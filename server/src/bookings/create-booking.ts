@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createBlockError } from '../blocks/block-error.js';
+import { hasBlockBetween } from '../blocks/block-repository.js';
 import { getVisibleClass } from '../classes/class-access.js';
 import { findActiveBooking } from '../classes/class-booking-repository.js';
 import { assertPaymentMethodAvailable } from '../classes/class-payment-methods.js';
@@ -79,6 +81,10 @@ export async function createBooking(
       `User ${userId} has an active booking of class ${classId}`,
     );
   });
-  if (!seat) return createBooking(context, userId, classId, input);
+  if (!seat) {
+    const { teacherId } = yogaClass;
+    if (await hasBlockBetween(context.pool, userId, teacherId)) throw createBlockError(teacherId);
+    return createBooking(context, userId, classId, input);
+  }
   return buildBooking(booking, { ...yogaClass, enrolledCount: seat.enrolledCount }, now);
 }

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { buildBlockExistsSql } from '../blocks/block-repository.js';
 import { getPaymentDeadline } from '../classes/booking-summary.js';
 import {
   executeStatement,
@@ -16,7 +17,7 @@ export function isDuplicateBookingError(error: unknown): boolean {
 
 /**
  * Takes a seat and stores `booking` with its expiry job or the teacher's notification. Returns null
- * when the class is full or has changed since `booking.classRevision`.
+ * when the class is full, has changed since `booking.classRevision`, or a block forbids the booking.
  *
  * It is one statement, instead of a transaction around `createNotifications` and `enqueueJob`, so
  * that the class row is never locked while the database waits for this process.
@@ -31,6 +32,7 @@ export function reserveSeat(
        UPDATE classes
        SET enrolled_count = enrolled_count + 1
        WHERE id = $1 AND revision = $2 AND status = 'published' AND enrolled_count < capacity
+         AND NOT ${buildBlockExistsSql('$4::uuid', 'teacher_id')}
        RETURNING enrolled_count, teacher_id
      ),
      booking AS (

@@ -23,6 +23,7 @@ export const conversationSchema = z
       .object({ homeCity: z.string().nullable() })
       .nullable()
       .describe('Null when the other member does not teach'),
+    canSendMessage: z.boolean().describe('False after a block, a suspension or a deletion'),
     classId: idSchema.nullable(),
     class: classSummarySchema.nullable(),
     lastMessageAt: timestampSchema.nullable(),

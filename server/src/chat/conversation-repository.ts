@@ -1,3 +1,4 @@
+import { buildBlockExistsSql } from '../blocks/block-repository.js';
 import type { ClassSummary } from '../classes/class-summary.js';
 import {
   queryOptionalRow,
@@ -14,12 +15,15 @@ export type ConversationRow = Omit<Conversation, 'class'>;
 
 export interface Membership {
   otherMemberId: string;
-  isOtherMemberDeleted: boolean;
+  /** False when the account is deleted or suspended. */
+  isOtherMemberActive: boolean;
+  hasBlock: boolean;
 }
 
 export interface ChatRelationship {
   hasConversation: boolean;
   hasSharedBooking: boolean;
+  hasBlock: boolean;
   /** Null unless one of the two users teaches the requested class and it is not a draft. */
   contextClass: Pick<ClassSummary, 'teacherId' | 'status'> | null;
 }
@@ -31,6 +35,10 @@ const JOIN_OTHER_MEMBER = `
     WHEN second_member_id THEN first_member_id
   END`;
 
+const IS_OTHER_MEMBER_ACTIVE =
+  'other_members.deleted_at IS NULL AND other_members.suspended_at IS NULL';
+const HAS_BLOCK = buildBlockExistsSql('first_member_id', 'second_member_id');
+
 const CONVERSATION_COLUMNS = `
   conversations.id,
   ARRAY[first_member_id, second_member_id] AS "memberIds",
@@ -38,6 +46,7 @@ const CONVERSATION_COLUMNS = `
   CASE
     WHEN other_members.is_teacher THEN json_build_object('homeCity', other_members.home_city)
   END AS "otherMemberTeacherProfile",
+  ${IS_OTHER_MEMBER_ACTIVE} AND NOT ${HAS_BLOCK} AS "canSendMessage",
   class_id AS "classId",
   last_message_at AS "lastMessageAt",
   (
@@ -56,7 +65,8 @@ const CONVERSATION_COLUMNS = `
 const SELECT_MEMBERSHIP = `
   SELECT
     other_members.id AS "otherMemberId",
-    other_members.deleted_at IS NOT NULL AS "isOtherMemberDeleted"
+    ${IS_OTHER_MEMBER_ACTIVE} AS "isOtherMemberActive",
+    ${HAS_BLOCK} AS "hasBlock"
   FROM conversations ${JOIN_OTHER_MEMBER}
   WHERE conversations.id = $2`;
 
@@ -135,6 +145,7 @@ export function findChatRelationship(
          JOIN classes ON classes.id = bookings.class_id
          WHERE (bookings.student_id, classes.teacher_id) IN (($1, $2), ($2, $1))
        ) AS "hasSharedBooking",
+       ${buildBlockExistsSql('$1', '$2')} AS "hasBlock",
        (
          SELECT json_build_object('teacherId', teacher_id, 'status', status)
          FROM classes

@@ -1,4 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
+import { createBlockError } from '../blocks/block-error.js';
 import { getClassSummariesById } from '../classes/class-summary-repository.js';
 import type { Database } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
@@ -65,11 +66,13 @@ async function authorizeConversation(
   if (!relationship) {
     throw new ApiError('forbidden', `otherMemberId (${otherMemberId}) is not another active user`);
   }
-  const { hasConversation, hasSharedBooking, contextClass } = relationship;
+  const { hasConversation, hasSharedBooking, hasBlock, contextClass } = relationship;
   if (classId && !contextClass) {
     throw new ApiError('forbidden', `classId (${classId}) is not a public class of either member`);
   }
-  if (hasConversation || hasSharedBooking) return;
+  if (hasConversation) return;
+  if (hasBlock) throw createBlockError(otherMemberId);
+  if (hasSharedBooking) return;
 
   if (contextClass?.status !== 'published' || contextClass.teacherId !== otherMemberId) {
     throw new ApiError('forbidden', `No booking is shared with otherMemberId (${otherMemberId})`);

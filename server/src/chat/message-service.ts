@@ -1,5 +1,6 @@
 import { subMinutes } from 'date-fns';
 import type { Pool } from 'pg';
+import { createBlockError } from '../blocks/block-error.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database, type Transaction } from '../database/queries.js';
 import { ApiError, createValidationError } from '../http/api-error.js';
@@ -62,8 +63,9 @@ export function storeMessage(
     const sentMessage = await findSentMessage(transaction, senderId, outgoingMessage);
     if (sentMessage) return { message: sentMessage, recipientId, isDuplicate: true };
 
-    if (membership.isOtherMemberDeleted) {
-      throw new ApiError('forbidden', `The account of recipientId (${recipientId}) is deleted`);
+    if (membership.hasBlock) throw createBlockError(recipientId);
+    if (!membership.isOtherMemberActive) {
+      throw new ApiError('forbidden', `recipientId (${recipientId}) is deleted or suspended`);
     }
     await consumeRateLimit(transaction, MESSAGE_LIMIT, senderId);
     const message = await insertMessage(

@@ -1,3 +1,4 @@
+import { hasBlockBetween } from '../blocks/block-repository.js';
 import type { AppContext } from '../context.js';
 import {
   buildBookingSummary,
@@ -32,9 +33,10 @@ export async function getClassDetail(
   const availableLastMethod = availablePaymentMethods.find(
     (method) => method === lastPaymentMethod,
   );
-  const bookingRefusal = booking
-    ? 'already_booked'
+  const newBookingRefusal = (await hasBlockBetween(pool, userId, yogaClass.teacherId))
+    ? 'blocked'
     : findBookingRefusal(yogaClass, userId, paymentProviders, now);
+  const bookingRefusal = booking ? 'already_booked' : newBookingRefusal;
 
   // Parsing drops the fields of the row that the response does not declare.
   return classDetailSchema.parse({

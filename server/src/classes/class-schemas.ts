@@ -101,6 +101,7 @@ const bookingRefusalSchema = z
     'class_started',
     'class_full',
     'payment_method_unavailable',
+    'blocked',
   ])
   .meta({ id: 'BookingRefusal', description: 'The error code that booking would return' });
 export type BookingRefusal = z.output<typeof bookingRefusalSchema>;

@@ -13,6 +13,10 @@ export const STATUS_BY_ERROR_CODE = {
   // Sign-in
   code_invalid: 400,
   mail_unavailable: 503,
+  account_suspended: 403,
+
+  // Blocks
+  blocked: 403,
 
   // Photos
   photo_invalid: 400,

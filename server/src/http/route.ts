@@ -18,6 +18,7 @@ export type ResourceTag =
   | 'Reviews'
   | 'Conversations'
   | 'Messages'
+  | 'Blocks'
   | 'Notifications';
 
 interface RouteContract<Params, Query, Body, Result> {

@@ -19,6 +19,9 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiError['code'], string> = {
 
   code_invalid: 'Code invalid or expired',
   mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
+  account_suspended: 'This account is suspended. The email we sent you explains how to appeal.',
+
+  blocked: 'You can’t message this person or book their classes.',
 
   photo_invalid: 'We can’t read this picture. Try a JPEG or PNG.',
   photo_too_large: 'Choose a photo under 10 MB and 50 megapixels.',

@@ -6,8 +6,9 @@ export const addTagTypes = [
   "Notifications",
   "Conversations",
   "Messages",
-  "Categories",
+  "Blocks",
   "Bookings",
+  "Categories",
   "Reviews",
 ] as const;
 const injectedRtkApi = api
@@ -219,6 +220,54 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Conversations", "Notifications"],
+      }),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Blocks"],
+      }),
+      getBlockStatus: build.query<
+        GetBlockStatusApiResponse,
+        GetBlockStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.userId))}/block`,
+        }),
+        providesTags: ["Blocks"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.userId))}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: [
+          "Blocks",
+          "Conversations",
+          "Classes",
+          "Teachers",
+          "Bookings",
+        ],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.userId))}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: [
+          "Blocks",
+          "Conversations",
+          "Classes",
+          "Teachers",
+          "Bookings",
+        ],
       }),
       searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
         query: (queryArg) => ({
@@ -803,6 +852,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/privacy` }),
         providesTags: [],
       }),
+      getCommunityRulesPage: build.query<
+        GetCommunityRulesPageApiResponse,
+        GetCommunityRulesPageApiArg
+      >({
+        query: () => ({ url: `/community-rules` }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -939,6 +995,24 @@ export type MarkMessagesReadApiArg = {
   body: {
     sequenceNumber: number;
   };
+};
+export type ListBlockedUsersApiResponse =
+  /** status 200 Success */ BlockedUserPage;
+export type ListBlockedUsersApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetBlockStatusApiResponse = /** status 200 Success */ BlockStatus;
+export type GetBlockStatusApiArg = {
+  userId: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
 };
 export type SearchPlacesApiResponse = /** status 200 Success */ PlaceList;
 export type SearchPlacesApiArg = {
@@ -1264,6 +1338,8 @@ export type SubmitDeletionCodeApiArg = {
 };
 export type GetPrivacyPageApiResponse = /** status 200 Success */ string;
 export type GetPrivacyPageApiArg = void;
+export type GetCommunityRulesPageApiResponse = /** status 200 Success */ string;
+export type GetCommunityRulesPageApiArg = void;
 export type OutgoingMessage = {
   tempId: string;
   conversationId: string;
@@ -1284,6 +1360,8 @@ export type ErrorCode =
   | "internal_error"
   | "code_invalid"
   | "mail_unavailable"
+  | "account_suspended"
+  | "blocked"
   | "photo_invalid"
   | "photo_too_large"
   | "teacher_required"
@@ -1503,6 +1581,8 @@ export type Conversation = {
   otherMemberTeacherProfile: {
     homeCity: string | null;
   } | null;
+  /** False after a block, a suspension or a deletion */
+  canSendMessage: boolean;
   classId: string | null;
   class: ClassSummary | null;
   lastMessageAt: string | null;
@@ -1519,6 +1599,21 @@ export type ConversationPage = {
 export type MessagePage = {
   items: Message[];
   nextCursor: string | null;
+};
+export type BlockedUser = {
+  id: string;
+  displayName: string;
+  /** A path on this server */
+  photoUrl: string | null;
+  blockedAt: string;
+};
+export type BlockedUserPage = {
+  items: BlockedUser[];
+  nextCursor: string | null;
+};
+export type BlockStatus = {
+  /** Whether the caller blocks this user */
+  isBlocked: boolean;
 };
 export type Place = {
   /** The GeoNames id */
@@ -1552,7 +1647,8 @@ export type BookingRefusal =
   | "class_ended"
   | "class_started"
   | "class_full"
-  | "payment_method_unavailable";
+  | "payment_method_unavailable"
+  | "blocked";
 export type BookingStatus =
   "pending_payment" | "confirmed" | "cancelled" | "attended" | "no_show";
 export type PaymentStatus =
@@ -1941,6 +2037,12 @@ export const {
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useMarkMessagesReadMutation,
+  useListBlockedUsersQuery,
+  useLazyListBlockedUsersQuery,
+  useGetBlockStatusQuery,
+  useLazyGetBlockStatusQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
   useSearchPlacesQuery,
   useLazySearchPlacesQuery,
   useGetNearestPlaceQuery,
@@ -2025,4 +2127,6 @@ export const {
   useSubmitDeletionCodeMutation,
   useGetPrivacyPageQuery,
   useLazyGetPrivacyPageQuery,
+  useGetCommunityRulesPageQuery,
+  useLazyGetCommunityRulesPageQuery,
 } = injectedRtkApi;

@@ -11,7 +11,7 @@ import type { ChatSocket, SendResponse } from './chatSocket';
 
 const ACK_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 15_000;
-const PERMANENT_ERROR_CODES: ErrorCode[] = ['validation_failed', 'forbidden'];
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['validation_failed', 'forbidden', 'blocked'];
 
 /** A failed message holds back the later ones of its conversation, so that they keep their order. */
 function findNextMessage(queue: QueuedMessage[]): QueuedMessage | undefined {
