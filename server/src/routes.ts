@@ -1,5 +1,6 @@
 import { deletionPageRoutes } from './account-deletion/deletion-page-routes.js';
 import { deletionRoutes } from './account-deletion/deletion-routes.js';
+import { announcementRoutes } from './announcements/announcement-routes.js';
 import { authRoutes } from './auth/auth-routes.js';
 import { blockRoutes } from './blocks/block-routes.js';
 import { bookingRoutes } from './bookings/booking-routes.js';
@@ -8,6 +9,7 @@ import { chatRoutes } from './chat/chat-routes.js';
 import { categoryRoutes } from './classes/category-routes.js';
 import { classRoutes } from './classes/class-routes.js';
 import { discoveryRoutes } from './discovery/discovery-routes.js';
+import { earningsRoutes } from './earnings/earnings-routes.js';
 import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
@@ -19,6 +21,7 @@ import { webhookRoutes } from './payments/webhook-routes.js';
 import { photoRoutes } from './photos/photo-routes.js';
 import { reviewRoutes } from './reviews/review-routes.js';
 import { seriesRoutes } from './series/series-routes.js';
+import { shareRoutes } from './share/share-routes.js';
 import { userRoutes } from './users/user-routes.js';
 
 export const routes: Route[] = [
@@ -37,6 +40,9 @@ export const routes: Route[] = [
   ...bookingRoutes,
   ...enrollmentRoutes,
   ...reviewRoutes,
+  ...announcementRoutes,
+  ...earningsRoutes,
+  ...shareRoutes,
   ...paymentRoutes,
   ...payoutRoutes,
   ...webhookRoutes,

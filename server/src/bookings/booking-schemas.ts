@@ -97,6 +97,7 @@ export type MyBookingsQuery = z.output<typeof myBookingsQuerySchema>;
 export const enrollmentSchema = sharedFieldsSchema
   .extend({
     student: userSummarySchema,
+    isFirstTime: z.boolean().describe('The student has been to no earlier class of this teacher'),
     canMarkCashReceived: z.boolean(),
     canMarkRefundReturned: z.boolean(),
     canRecordAttendance: z.boolean(),

@@ -7,12 +7,25 @@ import type { EnrollmentsQuery, EnrollmentTotals } from './booking-schemas.js';
 
 export interface EnrollmentRow extends BookingRow {
   student: UserSummary;
+  isFirstTime: boolean;
   sortRank: number;
 }
 
 /** Rows that need the teacher's action sort first. */
 const SELECT_ENROLLMENTS = `
-  SELECT ${BOOKING_COLUMNS}, ${buildUserSummarySql('students')} AS student, sort_rank AS "sortRank"
+  SELECT
+    ${BOOKING_COLUMNS},
+    ${buildUserSummarySql('students')} AS student,
+    bookings.status <> 'cancelled' AND NOT EXISTS (
+      SELECT
+      FROM bookings AS earlier_bookings
+      JOIN classes AS earlier_classes ON earlier_classes.id = earlier_bookings.class_id
+      WHERE earlier_bookings.student_id = bookings.student_id
+        AND earlier_bookings.status IN ('confirmed', 'attended')
+        AND earlier_classes.teacher_id = classes.teacher_id
+        AND earlier_classes.starts_at < classes.starts_at
+    ) AS "isFirstTime",
+    sort_rank AS "sortRank"
   FROM bookings
   JOIN classes ON classes.id = bookings.class_id
   JOIN users AS students ON students.id = bookings.student_id

@@ -22,7 +22,11 @@ import {
   updateReadAt,
 } from './message-repository.js';
 
-const MESSAGE_LIMIT: RateLimit = { name: 'messages_per_user', maxCount: 60, windowSeconds: 60 };
+export const MESSAGE_LIMIT: RateLimit = {
+  name: 'messages_per_user',
+  maxCount: 60,
+  windowSeconds: 60,
+};
 /** A message that follows an unread one within this time is not pushed again. */
 const BURST_GAP_MINUTES = 5;
 
@@ -48,6 +52,18 @@ async function notifyRecipient(
   }
 }
 
+/** Stores a message and notifies its recipient. The caller holds the conversation's lock. */
+export async function appendMessage(
+  transaction: Transaction,
+  outgoingMessage: OutgoingMessage & { senderId: string; recipientId: string },
+  now: Date,
+): Promise<Message> {
+  const message = await insertMessage(transaction, outgoingMessage, now);
+  if (!message) throw createValidationError({ tempId: 'invalid' });
+  await notifyRecipient(transaction, outgoingMessage.recipientId, message);
+  return message;
+}
+
 export function storeMessage(
   pool: Pool,
   senderId: string,
@@ -68,14 +84,11 @@ export function storeMessage(
       throw new ApiError('forbidden', `recipientId (${recipientId}) is deleted or suspended`);
     }
     await consumeRateLimit(transaction, MESSAGE_LIMIT, senderId);
-    const message = await insertMessage(
+    const message = await appendMessage(
       transaction,
       { ...outgoingMessage, senderId, recipientId },
       now,
     );
-    if (!message) throw createValidationError({ tempId: 'invalid' });
-
-    await notifyRecipient(transaction, recipientId, message);
     return { message, recipientId, isDuplicate: false };
   });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { classLevelSchema } from '../classes/class-schemas.js';
 import { classFormatSchema } from '../classes/class-summary.js';
 import { idSchema, timestampInputSchema } from '../http/field-schemas.js';
 import { pageQuerySchema } from '../http/pagination.js';
@@ -24,6 +25,7 @@ export const classFiltersSchema = z
       )
       .describe('Repeated or comma-separated'),
     format: classFormatSchema,
+    level: classLevelSchema.describe('Classes for all_levels match every level'),
     startsAfter: timestampInputSchema.describe('Inclusive'),
     startsBefore: timestampInputSchema.describe('Exclusive'),
     currency: currencySchema.describe('Free classes match any currency when minPriceMinor is 0'),

@@ -20,7 +20,7 @@ const MAX_SCANNED_ROW_COUNT = 30_000;
 
 /** The columns of `class_search` that its time, grid and point indexes all include. */
 const INDEXED_COLUMNS = raw(
-  'class_id, starts_at, teacher_id, category_id, price_minor, lat, lng, currency, format, search_text',
+  'class_id, starts_at, teacher_id, category_id, price_minor, lat, lng, currency, format, level, search_text',
 );
 
 /** `limit` is a literal because PostgreSQL does not reuse the plan of a bound LIMIT. */

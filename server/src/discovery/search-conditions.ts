@@ -52,11 +52,12 @@ export function buildTimeCondition({ now, startsAfter, startsBefore, cursor }: C
 
 /** The conditions of a search on every column but `starts_at`. */
 export function listAttributeConditions(search: ClassSearch): Sql[] {
-  const { categoryIds, format, currency, maxPriceMinor, teacherId, bounds } = search;
+  const { categoryIds, format, level, currency, maxPriceMinor, teacherId, bounds } = search;
   const terms = listSearchTerms(search);
   const conditions = [];
   if (categoryIds) conditions.push(sql`category_id = ANY(${categoryIds})`);
   if (format) conditions.push(sql`format = ${format}`);
+  if (level) conditions.push(sql`level IN (${level}, 'all_levels')`);
   if (currency) conditions.push(buildPriceCondition(search));
   if (maxPriceMinor !== undefined) conditions.push(sql`price_minor <= ${maxPriceMinor}`);
   if (teacherId) conditions.push(sql`teacher_id = ${teacherId}`);

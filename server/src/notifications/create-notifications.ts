@@ -7,8 +7,8 @@ type Details<Key extends keyof NotificationDetails> = Required<Pick<Notification
 type BookingEvent =
   | { type: 'booking_new' | 'payment_received' | 'payment_failed' | 'refund_required' }
   | { type: 'booking_cancelled'; details: Details<'cancellationCause'> }
-  | { type: 'class_cancelled' }
-  | { type: 'class_changed'; details: Details<'changes'> }
+  | { type: 'class_cancelled'; details?: Details<'classCount'> }
+  | { type: 'class_changed'; details: Details<'changes'> & Partial<Details<'classCount'>> }
   | { type: 'reminder'; details: Details<'hoursBeforeStart'> };
 
 export type NewNotification =

@@ -26,6 +26,7 @@ const notificationDetailsSchema = z
   .object({
     cancellationCause: z.enum(['student', 'teacher', 'payment_expired', 'late_payment', 'refund']),
     changes: z.array(z.enum(['time', 'location', 'meeting_link', 'other'])),
+    classCount: z.int().describe("How many of the student's classes were changed or cancelled"),
     hoursBeforeStart: z.int(),
   })
   .partial();

@@ -33,6 +33,7 @@ const timeArbitrary = fc
   .integer({ min: -1, max: 12 })
   .map((hours) => addHours(TEST_START_TIME, hours).toISOString());
 const formatArbitrary = fc.constantFrom('in_person', 'online', 'retreat');
+const levelArbitrary = fc.constantFrom('all_levels', 'beginner', 'advanced');
 const currencyArbitrary = fc.constantFrom('EUR', 'JPY');
 const priceArbitrary = fc.constantFrom(0, 900, 1800, 2500);
 
@@ -53,6 +54,7 @@ function createFiltersArbitrary(classes) {
     fc.record({ searchText: createTextArbitrary(SEARCH_WORDS, 2) }),
     fc.record({ categoryIds: fc.subarray(categoryIds, { minLength: 1 }) }),
     fc.record({ format: formatArbitrary }),
+    fc.record({ level: levelArbitrary }),
     fc
       .record({ startsAfter: timeArbitrary, startsBefore: timeArbitrary }, { requiredKeys: [] })
       .filter((range) => !(range.startsAfter > range.startsBefore)),
@@ -79,6 +81,7 @@ async function insertRandomClasses() {
     title: createTextArbitrary(TITLE_WORDS, 4),
     categoryName: fc.constantFrom('Hatha', 'Yin', 'Nidra'),
     format: formatArbitrary,
+    level: fc.option(levelArbitrary),
     startsAt: timeArbitrary,
     priceMinor: priceArbitrary,
     currency: currencyArbitrary,
@@ -118,6 +121,7 @@ function matchesFilters(item, query) {
     terms.every((term) => text.includes(term)) &&
     (!query.categoryIds || query.categoryIds.includes(item.categoryId)) &&
     (!query.format || item.format === query.format) &&
+    (!query.level || item.level === query.level || item.level === 'all_levels') &&
     (!query.startsAfter || item.startsAt >= query.startsAfter) &&
     (!query.startsBefore || item.startsAt < query.startsBefore) &&
     (!query.currency || item.currency === query.currency || item.priceMinor === 0) &&

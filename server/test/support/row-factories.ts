@@ -5,6 +5,7 @@ const DEFAULT_CLASS_FIELDS = {
   title: 'Golden Hour Hatha',
   categoryName: 'Hatha',
   format: 'in_person',
+  level: null,
   startsAt: '2027-06-12T07:00:00Z',
   timeZone: 'Europe/Lisbon',
   durationMin: 60,
@@ -30,12 +31,12 @@ export async function insertClassRow(
     `INSERT INTO classes (
        teacher_id, title, normalized_title, category_id, format, starts_at, time_zone, duration_min,
        capacity, price_minor, currency, status, updated_at, lat, lng, meeting_url,
-       description, payment_methods
+       level, description, payment_methods
      )
      VALUES (
        $1, $2, $3, (SELECT id FROM categories WHERE name = $4), $5, $6, $7, $8,
        $9, $10, $11, $12, $13, $14, $15, $16,
-       '', '{cash}'
+       $17, '', '{cash}'
      )
      RETURNING id, category_id AS "categoryId"`,
     [
@@ -53,6 +54,7 @@ export async function insertClassRow(
       fields.status,
       new Date(),
       ...location,
+      fields.level,
     ],
   );
   return rows[0];

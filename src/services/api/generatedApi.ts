@@ -308,6 +308,7 @@ const injectedRtkApi = api
             searchText: queryArg.searchText,
             categoryIds: queryArg.categoryIds,
             format: queryArg.format,
+            level: queryArg.level,
             startsAfter: queryArg.startsAfter,
             startsBefore: queryArg.startsBefore,
             currency: queryArg.currency,
@@ -338,6 +339,7 @@ const injectedRtkApi = api
               searchText: queryArg.searchText,
               categoryIds: queryArg.categoryIds,
               format: queryArg.format,
+              level: queryArg.level,
               startsAfter: queryArg.startsAfter,
               startsBefore: queryArg.startsBefore,
               currency: queryArg.currency,
@@ -362,6 +364,7 @@ const injectedRtkApi = api
             searchText: queryArg.searchText,
             categoryIds: queryArg.categoryIds,
             format: queryArg.format,
+            level: queryArg.level,
             startsAfter: queryArg.startsAfter,
             startsBefore: queryArg.startsBefore,
             currency: queryArg.currency,
@@ -720,6 +723,65 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Reviews"],
       }),
+      sendAnnouncement: build.mutation<
+        SendAnnouncementApiResponse,
+        SendAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/announcements`,
+          method: "POST",
+          body: queryArg.newAnnouncement,
+        }),
+        invalidatesTags: ["Conversations", "Messages"],
+      }),
+      listEarnings: build.query<ListEarningsApiResponse, ListEarningsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/earnings`,
+          params: {
+            firstMonth: queryArg.firstMonth,
+            lastMonth: queryArg.lastMonth,
+          },
+        }),
+        providesTags: ["Bookings", "Classes"],
+      }),
+      getEarningsCsv: build.query<
+        GetEarningsCsvApiResponse,
+        GetEarningsCsvApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/earnings/csv`,
+          params: {
+            firstMonth: queryArg.firstMonth,
+            lastMonth: queryArg.lastMonth,
+            decimalSeparator: queryArg.decimalSeparator,
+          },
+        }),
+        providesTags: [],
+      }),
+      getClassSharePage: build.query<
+        GetClassSharePageApiResponse,
+        GetClassSharePageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/share/classes/${encodeURIComponent(String(queryArg.classId))}`,
+        }),
+        providesTags: [],
+      }),
+      getTeacherSharePage: build.query<
+        GetTeacherSharePageApiResponse,
+        GetTeacherSharePageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/share/teachers/${encodeURIComponent(String(queryArg.teacherId))}`,
+        }),
+        providesTags: [],
+      }),
+      getCoverArt: build.query<GetCoverArtApiResponse, GetCoverArtApiArg>({
+        query: (queryArg) => ({
+          url: `/share/covers/${encodeURIComponent(String(queryArg.name))}`,
+        }),
+        providesTags: [],
+      }),
       openCheckout: build.mutation<OpenCheckoutApiResponse, OpenCheckoutApiArg>(
         {
           query: (queryArg) => ({
@@ -1033,6 +1095,7 @@ export type ListClassesApiArg = {
   searchText?: string;
   categoryIds?: string[];
   format?: "in_person" | "online" | "retreat";
+  level?: ClassLevel;
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -1053,6 +1116,7 @@ export type GetMapMarkersApiArg = {
   searchText?: string;
   categoryIds?: string[];
   format?: "in_person" | "online" | "retreat";
+  level?: ClassLevel;
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -1069,6 +1133,7 @@ export type ListMapClassesApiArg = {
   searchText?: string;
   categoryIds?: string[];
   format?: "in_person" | "online" | "retreat";
+  level?: ClassLevel;
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -1272,6 +1337,48 @@ export type SaveReviewReplyApiArg = {
 export type DeleteReviewReplyApiResponse = /** status 200 Success */ Review;
 export type DeleteReviewReplyApiArg = {
   reviewId: string;
+};
+export type SendAnnouncementApiResponse =
+  /** status 201 Success */ AnnouncementReceipt;
+export type SendAnnouncementApiArg = {
+  classId: string;
+  newAnnouncement: NewAnnouncement;
+};
+export type ListEarningsApiResponse = /** status 200 Success */ EarningsList;
+export type ListEarningsApiArg = {
+  /** yyyy-MM */
+  firstMonth: string;
+  /** yyyy-MM */
+  lastMonth: string;
+};
+export type GetEarningsCsvApiResponse = /** status 200 Success */ string;
+export type GetEarningsCsvApiArg = {
+  /** yyyy-MM */
+  firstMonth: string;
+  /** yyyy-MM */
+  lastMonth: string;
+  /** With a decimal comma, semicolons separate the columns */
+  decimalSeparator?: "." | ",";
+};
+export type GetClassSharePageApiResponse = /** status 200 Success */ string;
+export type GetClassSharePageApiArg = {
+  classId: string;
+};
+export type GetTeacherSharePageApiResponse = /** status 200 Success */ string;
+export type GetTeacherSharePageApiArg = {
+  teacherId: string;
+};
+export type GetCoverArtApiResponse = /** status 200 Success */ Blob;
+export type GetCoverArtApiArg = {
+  name:
+    | "dunes"
+    | "forest"
+    | "lotus"
+    | "moon"
+    | "mountains"
+    | "ocean"
+    | "stones"
+    | "sunrise";
 };
 export type OpenCheckoutApiResponse = /** status 200 Success */ Checkout;
 export type OpenCheckoutApiArg = {
@@ -1485,6 +1592,8 @@ export type Notification = {
     cancellationCause?:
       "student" | "teacher" | "payment_expired" | "late_payment" | "refund";
     changes?: ("time" | "location" | "meeting_link" | "other")[];
+    /** How many of the student's classes were changed or cancelled */
+    classCount?: number;
     hoursBeforeStart?: number;
   };
   class: NotificationClass | null;
@@ -1937,6 +2046,8 @@ export type Enrollment = {
   /** The teacher's words */
   cancelReason: string | null;
   student: UserSummary;
+  /** The student has been to no earlier class of this teacher */
+  isFirstTime: boolean;
   canMarkCashReceived: boolean;
   canMarkRefundReturned: boolean;
   canRecordAttendance: boolean;
@@ -1970,6 +2081,39 @@ export type Review = {
 export type ReviewPage = {
   items: Review[];
   nextCursor: string | null;
+};
+export type AnnouncementReceipt = {
+  recipientCount: number;
+};
+export type NewAnnouncement = {
+  tempId: string;
+  body: string;
+};
+export type EarningsTotals = {
+  /** All money that arrived, before refunds and processor fees */
+  receivedMinor: number;
+  /** Money that has been returned */
+  refundedMinor: number;
+  /** Money that has yet to be returned */
+  refundDueMinor: number;
+  /** The part of refundDueMinor that no provider will return */
+  manualRefundDueMinor: number;
+  /** receivedMinor - refundedMinor - refundDueMinor */
+  netMinor: number;
+  cashToCollectMinor: number;
+};
+export type MonthEarnings = {
+  /** yyyy-MM */
+  month: string;
+  currency: string;
+  totals: EarningsTotals;
+  methods: {
+    paymentMethod: PaymentMethod;
+    totals: EarningsTotals;
+  }[];
+};
+export type EarningsList = {
+  items: MonthEarnings[];
 };
 export type Checkout = {
   /** Null when the booking is no longer pending_payment */
@@ -2105,6 +2249,17 @@ export const {
   useDeleteReviewMutation,
   useSaveReviewReplyMutation,
   useDeleteReviewReplyMutation,
+  useSendAnnouncementMutation,
+  useListEarningsQuery,
+  useLazyListEarningsQuery,
+  useGetEarningsCsvQuery,
+  useLazyGetEarningsCsvQuery,
+  useGetClassSharePageQuery,
+  useLazyGetClassSharePageQuery,
+  useGetTeacherSharePageQuery,
+  useLazyGetTeacherSharePageQuery,
+  useGetCoverArtQuery,
+  useLazyGetCoverArtQuery,
   useOpenCheckoutMutation,
   useMarkRefundReturnedMutation,
   useGetCheckoutReturnPageQuery,
