@@ -3,6 +3,7 @@ import { authJobHandlers } from './auth/auth-job-handlers.js';
 import { classJobHandlers } from './classes/class-job-handlers.js';
 import { discoveryJobHandlers } from './discovery/discovery-job-handlers.js';
 import type { JobHandler } from './jobs/job.js';
+import { moderationJobHandlers } from './moderation/moderation-job-handlers.js';
 import { notificationJobHandlers } from './notifications/notification-job-handlers.js';
 import { paymentJobHandlers } from './payments/payment-job-handlers.js';
 import { photoJobHandlers } from './photos/photo-job-handlers.js';
@@ -15,4 +16,5 @@ export const jobHandlers: JobHandler[] = [
   ...classJobHandlers,
   ...paymentJobHandlers,
   ...deletionJobHandlers,
+  ...moderationJobHandlers,
 ];

@@ -13,6 +13,7 @@ import { earningsRoutes } from './earnings/earnings-routes.js';
 import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
+import { reportRoutes } from './moderation/report-routes.js';
 import { notificationRoutes } from './notifications/notification-routes.js';
 import { policyRoutes } from './pages/policy-routes.js';
 import { paymentRoutes } from './payments/payment-routes.js';
@@ -32,6 +33,7 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...chatRoutes,
   ...blockRoutes,
+  ...reportRoutes,
   ...geocodingRoutes,
   ...discoveryRoutes,
   ...categoryRoutes,

@@ -1,21 +1,19 @@
 import { addMinutes } from 'date-fns';
 import type { Pool } from 'pg';
+import { MAX_REQUEST_MINUTES } from '../auth/session-service.js';
 import { applyEventToBookings } from '../bookings/apply-booking-event.js';
 import type { BookingRow } from '../bookings/booking-repository.js';
-import { cancelLockedClasses } from '../bookings/cancel-class.js';
 import { canStudentCancel } from '../classes/booking-summary.js';
-import { lockOwnClass } from '../classes/class-access.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Transaction } from '../database/queries.js';
 import { enqueueJob } from '../jobs/job.js';
 import { getUserRoom } from '../realtime/rooms.js';
-import { lockUser } from '../users/user-repository.js';
 import {
   deleteUnbookedClasses,
   listUpcomingBookings,
   listUpcomingClasses,
-  lockAffectedClasses,
 } from './commitment-repository.js';
+import { cancelUpcomingClasses, lockCommitments } from './commitment-service.js';
 import { repeatErasureJob, settleDeletedAccountJob } from './deletion-jobs.js';
 import type { DeletionEffects } from './deletion-schemas.js';
 import { erasePersonalData } from './erasure-repository.js';
@@ -27,8 +25,6 @@ import {
 } from './settlement-repository.js';
 
 const CLASS_CANCEL_REASON = 'The teacher closed their Tadasa account.';
-/** Node's HTTP server ends any request after this long. */
-const MAX_REQUEST_MINUTES = 5;
 
 function isPastCutoff({ status, startsAt }: BookingRow, now: Date): boolean {
   return !canStudentCancel(status, startsAt, now);
@@ -53,8 +49,7 @@ async function cancelCommitments(
   userId: string,
   now: Date,
 ): Promise<void> {
-  await lockUser(transaction, userId);
-  await lockAffectedClasses(transaction, userId);
+  await lockCommitments(transaction, userId);
 
   const bookings = await listUpcomingBookings(transaction, userId, now);
   const timelyBookings = bookings.filter((booking) => !isPastCutoff(booking, now));
@@ -63,10 +58,7 @@ async function cancelCommitments(
   await applyEventToBookings(transaction, lateBookings, { type: 'forfeited' });
 
   await deleteUnbookedClasses(transaction, userId);
-  for (const { id: classId } of await listUpcomingClasses(transaction, userId, now)) {
-    const yogaClass = await lockOwnClass(transaction, userId, classId);
-    await cancelLockedClasses(transaction, [yogaClass], CLASS_CANCEL_REASON, now);
-  }
+  await cancelUpcomingClasses(transaction, userId, CLASS_CANCEL_REASON, now);
 }
 
 /** The address and the payees are kept only if a refund still needs them. */

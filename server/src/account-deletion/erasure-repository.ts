@@ -20,6 +20,9 @@ const ERASURE_STATEMENTS = [
    ORDER BY teacher_id
    FOR NO KEY UPDATE`,
   'DELETE FROM reviews WHERE $1 IN (student_id, teacher_id)',
+  'DELETE FROM blocks WHERE $1 IN (blocker_id, blocked_id)',
+  'DELETE FROM reports WHERE author_id = $1',
+  "UPDATE reports SET reporter_id = NULL, details = '' WHERE reporter_id = $1",
   'DELETE FROM photos WHERE owner_id = $1',
   'UPDATE categories SET created_by = NULL WHERE created_by = $1',
   // A class with bookings stays in its students' history. Its venue can be the teacher's home.

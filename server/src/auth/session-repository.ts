@@ -44,6 +44,10 @@ export async function deleteSession(database: Database, sessionId: string): Prom
   await executeStatement(database, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
+export async function deleteUserSessions(database: Database, userId: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM sessions WHERE user_id = $1', [userId]);
+}
+
 export async function deleteSessionsUnusedSince(database: Database, cutoff: Date): Promise<void> {
   await executeStatement(database, 'DELETE FROM sessions WHERE last_used_at <= $1', [cutoff]);
 }

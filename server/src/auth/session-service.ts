@@ -14,6 +14,8 @@ const TOKEN_BYTE_COUNT = 32;
 const SESSION_IDLE_TIMEOUT_HOURS = 90 * 24;
 /** `last_used_at` is written at most this often, so that most requests only read. */
 const LAST_USED_RESOLUTION_HOURS = 1;
+/** Node's HTTP server ends any request after this long, so none outlives its session by more. */
+export const MAX_REQUEST_MINUTES = 5;
 
 export interface Session {
   sessionId: string;

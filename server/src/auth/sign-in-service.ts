@@ -7,6 +7,7 @@ import { runInTransaction } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit.js';
 import type { Email } from '../mail/mailer.js';
+import { lockSuspensionStatus } from '../users/suspension-repository.js';
 import { findOrInsertUser } from '../users/user-repository.js';
 import type { SignInResult } from './auth-schemas.js';
 import { hashSecret } from './hash-secret.js';
@@ -89,6 +90,8 @@ export async function signInWithCode(
   await consumeSignInCode(pool, email, code);
   return runInTransaction(pool, async (transaction) => {
     const { userId, isNew } = await findOrInsertUser(transaction, email, new Date());
+    const { isSuspended } = await lockSuspensionStatus(transaction, userId);
+    if (isSuspended) throw new ApiError('account_suspended', `User ${userId} is suspended`);
     return { token: await createSession(transaction, userId), isNew };
   });
 }

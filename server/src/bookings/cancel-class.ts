@@ -46,7 +46,7 @@ function buildCancellationEmails(
       userId: studentId,
       subject: `Class cancelled: ${title}`,
       text: [
-        `Your teacher cancelled ${title}.\nReason: ${reason}`,
+        `${title} is cancelled.\nReason: ${reason}`,
         ...studentCancellations.map(({ paragraph }) => paragraph),
       ].join('\n\n'),
     };

@@ -41,6 +41,7 @@ export function findTeacher(
      JOIN teacher_profiles ON teacher_profiles.user_id = users.id
      WHERE users.id = $1
        AND users.deleted_at IS NULL
+       AND users.suspended_at IS NULL
        AND (
          users.is_teacher
          OR EXISTS (SELECT FROM classes WHERE teacher_id = $1 AND status <> 'draft')

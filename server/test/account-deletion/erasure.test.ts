@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { storeMessage } from '../../src/chat/message-service.js';
 import { updateUser } from '../../src/users/user-service.js';
+import { postReport } from '../moderation/moderation-factories.js';
 import { createTestBooking } from '../support/booking-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
 import {
@@ -85,6 +86,8 @@ async function createActiveUser() {
     .patch('/me/teacher-profile')
     .send({ styles: [MARKER] })
     .expect(200);
+  await postReport(user, 'user', student, { details: MARKER }).expect(201);
+  await postReport(student, 'user', user).expect(201);
   await user.api.put('/me/device-token').send({ token: MARKER, platform: 'ios' }).expect(204);
   await anonymousApi.post('/auth/code').send({ email: user.email }).expect(204);
   return {

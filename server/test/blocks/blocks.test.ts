@@ -114,6 +114,15 @@ describe('/users/{userId}/block', () => {
 });
 
 describe('GET /me/blocks', () => {
+  it('omits a user who has deleted the account', async () => {
+    const [teacher, student] = await Promise.all([createTestTeacher(), createTestStudent()]);
+    await blockUser(teacher, student);
+
+    await student.api.delete('/me').expect(204);
+
+    expect((await teacher.api.get('/me/blocks')).body.items).toEqual([]);
+  });
+
   it('pages from the latest block', async () => {
     const teacher = await createTestTeacher();
     for (const displayName of ['First', 'Second']) {

@@ -269,6 +269,16 @@ const injectedRtkApi = api
           "Bookings",
         ],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+          }),
+          invalidatesTags: [],
+        },
+      ),
       searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
         query: (queryArg) => ({
           url: `/places`,
@@ -1076,6 +1086,10 @@ export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   userId: string;
 };
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  newReport: NewReport;
+};
 export type SearchPlacesApiResponse = /** status 200 Success */ PlaceList;
 export type SearchPlacesApiArg = {
   searchText: string;
@@ -1724,6 +1738,17 @@ export type BlockStatus = {
   /** Whether the caller blocks this user */
   isBlocked: boolean;
 };
+export type ReportSubjectType =
+  "user" | "class" | "message" | "review" | "review_reply";
+export type ReportReason =
+  "harassment" | "inappropriate" | "spam" | "misleading" | "unsafe" | "other";
+export type NewReport = {
+  subjectType: ReportSubjectType;
+  /** For review_reply, the review's id */
+  subjectId: string;
+  reason: ReportReason;
+  details?: string;
+};
 export type Place = {
   /** The GeoNames id */
   placeId: string;
@@ -2187,6 +2212,7 @@ export const {
   useLazyGetBlockStatusQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useCreateReportMutation,
   useSearchPlacesQuery,
   useLazySearchPlacesQuery,
   useGetNearestPlaceQuery,

@@ -1,0 +1,23 @@
+import { cancelLockedClasses } from '../bookings/cancel-class.js';
+import { lockOwnClass } from '../classes/class-access.js';
+import type { Transaction } from '../database/queries.js';
+import { lockUser } from '../users/user-repository.js';
+import { listUpcomingClasses, lockAffectedClasses } from './commitment-repository.js';
+
+/** A user's row is locked before their classes, as in a class edit. */
+export async function lockCommitments(transaction: Transaction, userId: string): Promise<void> {
+  await lockUser(transaction, userId);
+  await lockAffectedClasses(transaction, userId);
+}
+
+export async function cancelUpcomingClasses(
+  transaction: Transaction,
+  teacherId: string,
+  reason: string,
+  now: Date,
+): Promise<void> {
+  for (const { id: classId } of await listUpcomingClasses(transaction, teacherId, now)) {
+    const yogaClass = await lockOwnClass(transaction, teacherId, classId);
+    await cancelLockedClasses(transaction, [yogaClass], reason, now);
+  }
+}

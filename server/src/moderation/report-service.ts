@@ -1,0 +1,29 @@
+import { secondsInDay } from 'date-fns/constants';
+import type { Pool } from 'pg';
+import { ApiError } from '../http/api-error.js';
+import { consumeRateLimit, type RateLimit } from '../http/rate-limit.js';
+import { upsertReport } from './report-repository.js';
+import type { NewReport } from './report-schemas.js';
+import { findSubject } from './subject-repository.js';
+
+const REPORT_LIMIT: RateLimit = {
+  name: 'reports_per_user',
+  maxCount: 30,
+  windowSeconds: secondsInDay,
+};
+
+export async function createReport(
+  pool: Pool,
+  reporterId: string,
+  report: NewReport,
+): Promise<void> {
+  const subject = await findSubject(pool, reporterId, report);
+  if (!subject) {
+    throw new ApiError(
+      'not_found',
+      `subjectId matches no ${report.subjectType} that the caller can report`,
+    );
+  }
+  await consumeRateLimit(pool, REPORT_LIMIT, reporterId);
+  await upsertReport(pool, reporterId, { ...report, ...subject }, new Date());
+}
