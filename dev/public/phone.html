@@ -27,6 +27,12 @@
       textarea {
         field-sizing: content;
       }
+      /* Overlapping map tiles leave no seam. */
+      img.leaflet-tile {
+        mix-blend-mode: normal !important;
+        width: 257px !important;
+        height: 257px !important;
+      }
       /* Android's `serif` is Noto Serif; a browser's is Times. */
       [style*='font-family: serif'] {
         font-family: 'Noto Serif', Georgia, serif !important;
