@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceAdapters } from '../../src/types/deviceAdapters';
 import { fileSharing } from './fileSharing';
+import { linkSharing } from './linkSharing';
 import { locationProvider } from './locationProvider';
 import { createMemoryCalendar } from './memoryCalendar';
 import { networkStatus } from './networkStatus';
@@ -22,6 +23,7 @@ export const previewAdapters: DeviceAdapters = {
   pushTokenSource: { getPushToken: () => Promise.resolve(null) },
   calendar: createMemoryCalendar(() => !isSettingEnabled('calendarDenied')),
   fileSharing,
+  linkSharing,
   crashReporter: { reportError: console.error },
   DateTimePicker: PreviewDateTimePicker,
   Gradient: PreviewGradient,

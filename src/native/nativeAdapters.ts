@@ -3,6 +3,7 @@ import type { DeviceAdapters } from '../types/deviceAdapters';
 import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
 import { fileSharing } from './fileSharing';
+import { linkSharing } from './linkSharing';
 import { locationProvider } from './locationProvider';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeGradient } from './NativeGradient';
@@ -23,6 +24,7 @@ export const nativeAdapters: DeviceAdapters = {
   pushTokenSource,
   calendar,
   fileSharing,
+  linkSharing,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   DateTimePicker: NativeDateTimePicker,
   Gradient: NativeGradient,

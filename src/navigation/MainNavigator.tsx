@@ -2,13 +2,17 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
+import { AnnouncementScreen } from '../screens/AnnouncementScreen';
 import { BookingScreen } from '../screens/BookingScreen';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { CreateClassScreen } from '../screens/CreateClassScreen';
+import { DuplicateClassScreen } from '../screens/DuplicateClassScreen';
+import { EarningsScreen } from '../screens/EarningsScreen';
 import { EditClassScreen } from '../screens/EditClassScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { EnrollmentsScreen } from '../screens/EnrollmentsScreen';
+import { ExtendSeriesScreen } from '../screens/ExtendSeriesScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
@@ -44,7 +48,11 @@ export function MainNavigator({ pendingLink }: { pendingLink: PendingLink }): Re
             <Stack.Screen name="Booking" component={BookingScreen} />
             <Stack.Screen name="CreateClass" component={CreateClassScreen} />
             <Stack.Screen name="EditClass" component={EditClassScreen} />
+            <Stack.Screen name="DuplicateClass" component={DuplicateClassScreen} />
+            <Stack.Screen name="ExtendSeries" component={ExtendSeriesScreen} />
             <Stack.Screen name="Enrollments" component={EnrollmentsScreen} />
+            <Stack.Screen name="Announcement" component={AnnouncementScreen} />
+            <Stack.Screen name="Earnings" component={EarningsScreen} />
             <Stack.Screen name="Conversation" component={ConversationScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="Payouts" component={PayoutsScreen} />

@@ -29,7 +29,11 @@ export type MainParamList = {
   TeacherProfile: { teacherId: string };
   CreateClass: undefined;
   EditClass: { classId: string };
+  DuplicateClass: { classId: string };
+  ExtendSeries: { classId: string };
   Enrollments: { classId: string };
+  Announcement: { classId: string };
+  Earnings: undefined;
   Conversation: { conversationId: string };
   Notifications: undefined;
   Booking: { bookingId: string };

@@ -6,6 +6,7 @@ import { ClassDetailFooter } from '../components/class-detail/ClassDetailFooter'
 import { OverlayHeader, useScrollThreshold } from '../components/common/OverlayHeader';
 import { PlaceholderScreen } from '../components/common/PlaceholderScreen';
 import { Screen } from '../components/common/Screen';
+import { ShareButton } from '../components/share/ShareButton';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import type { MainScreenProps } from '../navigation/routeTypes';
 import { useGetClassQuery } from '../services/api/generatedApi';
@@ -23,7 +24,20 @@ export function ClassDetailScreen({ route }: MainScreenProps<'ClassDetail'>): Re
 
   return (
     <Screen>
-      <OverlayHeader title="Class" isCollapsed={isCollapsed} buttonVariant="floating" />
+      <OverlayHeader
+        title="Class"
+        isCollapsed={isCollapsed}
+        buttonVariant="floating"
+        renderAction={(variant) =>
+          yogaClass.status !== 'draft' && (
+            <ShareButton
+              title={yogaClass.title}
+              appPath={`classes/${yogaClass.id}`}
+              variant={variant}
+            />
+          )
+        }
+      />
       <ScrollView refreshControl={refreshControl} scrollEventThrottle={32} onScroll={handleScroll}>
         <ClassDetailCover yogaClass={yogaClass} />
         <ClassDetailBody yogaClass={yogaClass} />

@@ -19,7 +19,14 @@ import { useToday } from '../hooks/useToday';
 import { spacing } from '../theme/metrics';
 import type { FilterName } from '../types/classFilters';
 
-const ALL_FILTER_NAMES: FilterName[] = ['categories', 'format', 'dates', 'price', 'radiusKm'];
+const ALL_FILTER_NAMES: FilterName[] = [
+  'categories',
+  'format',
+  'level',
+  'dates',
+  'price',
+  'radiusKm',
+];
 
 export function DiscoverScreen(): ReactElement {
   const [filters, changeFilters] = useClassFilters();

@@ -9,6 +9,7 @@ import { Screen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { StateView } from '../components/common/StateView';
 import { LabelButton } from '../components/common/LabelButton';
+import { ShareButton } from '../components/share/ShareButton';
 import { TeacherAbout } from '../components/teacher/TeacherAbout';
 import { TeacherHeader } from '../components/teacher/TeacherHeader';
 import { usePagedItems } from '../hooks/usePagedItems';
@@ -51,7 +52,18 @@ export function TeacherProfileScreen({
     Promise.all([teacherQuery.refetch(), classesQuery.refetch()]);
   return (
     <Screen>
-      <OverlayHeader title={firstName} isCollapsed={isCollapsed} buttonVariant="header" />
+      <OverlayHeader
+        title={firstName}
+        isCollapsed={isCollapsed}
+        buttonVariant="header"
+        renderAction={(variant) => (
+          <ShareButton
+            title={teacher.displayName}
+            appPath={`teachers/${teacherId}`}
+            variant={variant}
+          />
+        )}
+      />
       <PagedList
         query={{ ...classesQuery, refetch: refetchProfile }}
         items={classes}

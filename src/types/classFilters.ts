@@ -1,4 +1,4 @@
-import type { Category, ClassSummary } from '../services/api/generatedApi';
+import type { Category, ClassLevel, ClassSummary } from '../services/api/generatedApi';
 
 export interface PriceRange {
   currency: string;
@@ -15,6 +15,7 @@ export interface DateRange {
 export interface ClassFilters {
   categories: Pick<Category, 'id' | 'name'>[];
   format: ClassSummary['format'] | null;
+  level: ClassLevel | null;
   dates: DateRange;
   price: PriceRange | null;
   radiusKm: number | null;

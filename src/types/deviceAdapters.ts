@@ -82,6 +82,11 @@ export interface FileSharing {
   shareFile: (file: SharedFile) => Promise<void>;
 }
 
+export interface LinkSharing {
+  /** Opens the share sheet. Dismissing it is not an error. */
+  shareLink: (link: { title: string; url: string }) => Promise<void>;
+}
+
 export interface CrashReporter {
   reportError: (error: unknown) => void;
 }
@@ -115,6 +120,7 @@ export interface DeviceAdapters {
   pushTokenSource: PushTokenSource;
   calendar: DeviceCalendar;
   fileSharing: FileSharing;
+  linkSharing: LinkSharing;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Gradient: ComponentType<GradientProps>;

@@ -6,6 +6,7 @@ import { addCalendarDays, convertToInstant } from './wallTime';
 export const EMPTY_FILTERS: ClassFilters = {
   categories: [],
   format: null,
+  level: null,
   dates: { from: '', to: '' },
   price: null,
   radiusKm: null,
@@ -33,13 +34,14 @@ function getDayStart(date: string): string | undefined {
 }
 
 export function convertToFilterArgs(
-  { categories, format, dates, price }: ClassFilters,
+  { categories, format, level, dates, price }: ClassFilters,
   searchText: string,
 ): FilterArgs {
   return {
     searchText: searchText || undefined,
     categoryIds: categories.map(({ id }) => id),
     format: format ?? undefined,
+    level: level ?? undefined,
     startsAfter: dates.from ? getDayStart(dates.from) : undefined,
     startsBefore: dates.to ? getDayStart(addCalendarDays(dates.to, 1)) : undefined,
     currency: price?.currency,

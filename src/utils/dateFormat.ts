@@ -38,6 +38,16 @@ export function formatCalendarDate(date: string, style: DateStyle): string {
   return formatInstant(`${date}T00:00:00Z`, style, 'UTC');
 }
 
+/** Formats the month of a `yyyy-MM` or `yyyy-MM-dd` date: "June 2027" by default. */
+export function formatMonth(
+  date: string,
+  options: Intl.DateTimeFormatOptions = { month: 'long', year: 'numeric' },
+): string {
+  return getDateFormatter(getDeviceLocale(), { ...options, timeZone: 'UTC' }).format(
+    new Date(date),
+  );
+}
+
 /** "Sat 12 Jun, 08:00" */
 export function formatDateAndTime(instant: Date | string, timeZone = getDeviceTimeZone()): string {
   return `${formatInstant(instant, 'shortDate', timeZone)}, ${formatInstant(instant, 'time', timeZone)}`;

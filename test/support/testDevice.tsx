@@ -52,6 +52,7 @@ export function createTestDevice({
     hasCalendarAccess: true,
     openedUrls: [],
     sharedFiles: [],
+    sharedLinks: [],
   };
 
   function subscribeToEvent(eventName: string, listener) {
@@ -85,6 +86,7 @@ export function createTestDevice({
     pushTokenSource: { getPushToken: jest.fn(async () => null) },
     calendar: createMemoryCalendar(() => state.hasCalendarAccess),
     fileSharing: { shareFile: async (file) => void state.sharedFiles.push(file) },
+    linkSharing: { shareLink: async (link) => void state.sharedLinks.push(link) },
     crashReporter: { reportError: jest.fn() },
     DateTimePicker: TestDateTimePicker,
     Gradient: () => null,

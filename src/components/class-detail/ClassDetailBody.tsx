@@ -6,11 +6,13 @@ import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { OtherDatesSection } from '../series/OtherDatesSection';
 import { CancellationSection } from './CancellationSection';
 import { CapacityCard } from './CapacityCard';
 import { ClassHeading } from './ClassHeading';
 import { MeetingLinkCard } from './MeetingLinkCard';
 import { PaymentMethodsSection } from './PaymentMethodsSection';
+import { PreparationSection } from './PreparationSection';
 import { ScheduleCard } from './ScheduleCard';
 import { VenueSection } from './VenueSection';
 
@@ -40,7 +42,11 @@ export function ClassDetailBody({ yogaClass }: { yogaClass: ClassDetail }): Reac
           </AppText>
         </Section>
       )}
+      <PreparationSection yogaClass={yogaClass} />
       <VenueSection yogaClass={yogaClass} />
+      {yogaClass.seriesId && (
+        <OtherDatesSection classId={yogaClass.id} seriesId={yogaClass.seriesId} />
+      )}
       {isPublished && priceMinor > 0 && <PaymentMethodsSection yogaClass={yogaClass} />}
       {isPublished && <CancellationSection yogaClass={yogaClass} />}
     </Column>

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsUploadingPhoto } from '../../hooks/useIsUploadingPhoto';
 import type { ClassTab } from '../../navigation/routeTypes';
@@ -15,10 +15,13 @@ import { showToast } from '../common/Toast';
 import { DiscardChangesGuard } from '../form/DiscardChangesGuard';
 import { classFormSchema, type ClassFormValues } from './classFormSchema';
 import { DeleteDraftButton } from './DeleteDraftButton';
+import { EditScopeSheet } from './EditScopeSheet';
 import { FormatFields } from './FormatFields';
 import { OverviewFields } from './OverviewFields';
 import { PaymentMethodFields } from './PaymentMethodFields';
+import { PreparationFields } from './PreparationFields';
 import { PricingFields } from './PricingFields';
+import { RepeatFields } from './RepeatFields';
 import { ScheduleFields } from './ScheduleFields';
 import { useClassSubmission } from './useClassSubmission';
 
@@ -37,6 +40,9 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
     defaultValues: initialValues,
   });
   const isDraft = !savedClass || savedClass.status === 'draft';
+  // A draft stores no recurrence, so a series can only be published.
+  const isNewSeries = useWatch({ control: form.control, name: 'intervalWeeks' }) !== null;
+  const [isScopeVisible, setIsScopeVisible] = useState(false);
 
   function returnToHub(classTab: ClassTab, message: string): void {
     navigation.popTo('Tabs', { screen: 'MySpace', params: { role: 'teacher', classTab } });
@@ -46,9 +52,9 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
   const { submitClass, pendingAction } = useClassSubmission(
     form,
     savedClass?.id,
-    ({ id, status }) => {
+    ({ id, status, seriesId }) => {
       if (status === 'draft') returnToHub('draft', 'Draft saved');
-      else if (isDraft) returnToHub('published', 'Class published');
+      else if (isDraft) returnToHub('published', seriesId ? 'Series published' : 'Class published');
       else {
         navigation.popTo('Enrollments', { classId: id });
         showToast('success', 'Class updated');
@@ -56,6 +62,7 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
     },
   );
   const isBlocked = !isOnline || isUploadingPhoto;
+  const requestScope = form.handleSubmit(() => setIsScopeVisible(true));
 
   return (
     <FormProvider {...form}>
@@ -63,9 +70,11 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
       <ScrollContent>
         <OverviewFields />
         <ScheduleFields />
+        {isDraft && <RepeatFields />}
         <FormatFields />
         <PricingFields isPriceLocked={savedClass?.isPriceLocked ?? false} />
         <PaymentMethodFields />
+        <PreparationFields />
         {savedClass?.status === 'draft' && (
           <DeleteDraftButton
             classId={savedClass.id}
@@ -75,17 +84,19 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
       </ScrollContent>
       <StickyFooter>
         <Row gap="md" wrap>
-          <LabelButton
-            label={isDraft ? 'Save draft' : 'Save changes'}
-            variant={isDraft ? 'tint' : 'filled'}
-            grow={1}
-            isLoading={pendingAction === 'save'}
-            isDisabled={isBlocked || pendingAction === 'publish'}
-            onPress={() => submitClass('save')}
-          />
+          {!isNewSeries && (
+            <LabelButton
+              label={isDraft ? 'Save draft' : 'Save changes'}
+              variant={isDraft ? 'tint' : 'filled'}
+              grow={1}
+              isLoading={pendingAction === 'save' || pendingAction === 'saveFollowing'}
+              isDisabled={isBlocked || pendingAction === 'publish'}
+              onPress={savedClass?.seriesId ? requestScope : () => submitClass('save')}
+            />
+          )}
           {isDraft && (
             <LabelButton
-              label="Publish"
+              label={isNewSeries ? 'Publish series' : 'Publish'}
               grow={1}
               isLoading={pendingAction === 'publish'}
               isDisabled={isBlocked || pendingAction === 'save'}
@@ -94,6 +105,14 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
           )}
         </Row>
       </StickyFooter>
+      {savedClass?.seriesId && (
+        <EditScopeSheet
+          yogaClass={savedClass}
+          isVisible={isScopeVisible}
+          onClose={() => setIsScopeVisible(false)}
+          onSelect={submitClass}
+        />
+      )}
       <DiscardChangesGuard />
     </FormProvider>
   );

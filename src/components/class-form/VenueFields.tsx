@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useAdapters } from '../../contexts/EnvironmentContext';
-import { useLazyGetTimeZoneQuery, type Place } from '../../services/api/generatedApi';
+import { useLazyGetTimeZoneQuery, type Place, type Venue } from '../../services/api/generatedApi';
 import { radii } from '../../theme/metrics';
 import type { GeoPoint } from '../../types/map';
 import { createGeoPoint, createStreetRegion, WORLD_REGION } from '../../utils/geoPoint';
@@ -15,6 +15,7 @@ import { FormTextField } from '../form/FormTextField';
 import { PlaceSuggestions } from '../form/PlaceSuggestions';
 import { VenuePin } from '../map/VenuePin';
 import type { ClassFormValues } from './classFormSchema';
+import { RecentVenues } from './RecentVenues';
 import { useClassField } from './useClassField';
 
 /** A pin that is moved further than this no longer belongs to the matched town. */
@@ -42,14 +43,19 @@ export function VenueFields(): ReactElement {
     setIsSuggesting(true);
   }
 
-  function selectTown({ placeId, label, lat, lng, timeZone }: Place): void {
-    // Completes a partly typed town. A street address stays as typed.
-    if (label.toLowerCase().startsWith(address.value.trim().toLowerCase())) address.onChange(label);
+  function selectVenue({ address: text, placeId, lat, lng, timeZone }: Venue): void {
+    address.onChange(text);
     setValue('placeId', placeId);
     point.onChange({ lat, lng });
     applyDefaultTimeZone(timeZone);
     setRegion(createStreetRegion({ lat, lng }));
     setIsSuggesting(false);
+  }
+
+  function selectTown(place: Place): void {
+    // Completes a partly typed town. A street address stays as typed.
+    const isPartlyTyped = place.label.toLowerCase().startsWith(address.value.trim().toLowerCase());
+    selectVenue({ ...place, address: isPartlyTyped ? place.label : address.value });
   }
 
   async function movePin(position: GeoPoint): Promise<void> {
@@ -81,6 +87,7 @@ export function VenueFields(): ReactElement {
         textContentType="fullStreetAddress"
         onChangeText={changeAddress}
       />
+      {address.value === '' && <RecentVenues onSelect={selectVenue} />}
       {isSuggesting && (
         <PlaceSuggestions
           text={address.value}

@@ -5,9 +5,11 @@ import { parseAmount } from '../../utils/parseAmount';
 import { convertToInstant } from '../../utils/wallTime';
 import { PAYMENT_METHODS } from '../bookings/paymentMethods';
 import { CLASS_FORMATS } from '../classes/classFormats';
+import { CLASS_LEVELS } from '../classes/classLevels';
 import { createTextSchema } from '../form/textSchema';
 
 export const MAX_DESCRIPTION_LENGTH = 2000;
+export const MAX_WHAT_TO_BRING_LENGTH = 300;
 export const MAX_CAPACITY = 500;
 
 const fieldsSchema = yup.object({
@@ -19,12 +21,21 @@ const fieldsSchema = yup.object({
     .nullable()
     .test('required', 'Choose a category', (category) => category !== null),
   description: createTextSchema(0, MAX_DESCRIPTION_LENGTH),
+  level: yup.string().oneOf(CLASS_LEVELS).defined().nullable(),
+  language: createTextSchema(0, 40),
+  whatToBring: createTextSchema(0, MAX_WHAT_TO_BRING_LENGTH),
   date: yup.string().defined(),
   time: yup.string().defined(),
   timeZone: yup.string().defined(),
   /** While false, the time zone follows the pin. */
   isTimeZoneSelected: yup.boolean().defined(),
   durationMin: yup.number().defined(),
+  /** Null for a single class. */
+  intervalWeeks: yup.number().defined().nullable(),
+  /** While null, `weekdays` and `endDate` follow the start date. */
+  weekdays: yup.array(yup.number().defined()).defined().nullable(),
+  endDate: yup.string().defined().nullable(),
+  excludedDates: yup.array(yup.string().defined()).defined(),
   format: yup.string().oneOf(CLASS_FORMATS).defined(),
   address: yup.string().trim().defined(),
   point: yup.mixed<GeoPoint>().defined().nullable(),
@@ -51,6 +62,10 @@ export const classFormSchema = fieldsSchema
   .test('time', (values, { createError }) => {
     if (convertToInstant(values, values.timeZone)) return true;
     return createError({ path: 'time', message: 'The clocks skip this time on that day' });
+  })
+  .test('weekdays', ({ intervalWeeks, weekdays }, { createError }) => {
+    if (intervalWeeks === null || weekdays?.length !== 0) return true;
+    return createError({ path: 'weekdays', message: 'Choose at least one day' });
   })
   .test('price', ({ price, currency }, { createError }) => {
     const message =

@@ -1,4 +1,5 @@
-import type { ClassDetail, NewClass, Payouts } from '../../services/api/generatedApi';
+import { daysInWeek } from 'date-fns/constants';
+import type { ClassDetail, NewClass, NewSeries, Payouts } from '../../services/api/generatedApi';
 import { getDeviceDate } from '../../utils/dateFormat';
 import { getDeviceTimeZone } from '../../utils/deviceLocale';
 import { createGeoPoint } from '../../utils/geoPoint';
@@ -6,7 +7,15 @@ import { formatAmountInput } from '../../utils/money';
 import { parseAmount } from '../../utils/parseAmount';
 import { getDeviceCurrency } from '../../utils/timeZones';
 import { addCalendarDays, convertToInstant, convertToWallTime } from '../../utils/wallTime';
+import { getDefaultEndDate, getWeekday } from '../series/seriesDates';
 import type { ClassFormValues } from './classFormSchema';
+
+const SINGLE_CLASS_VALUES = {
+  intervalWeeks: null,
+  weekdays: null,
+  endDate: null,
+  excludedDates: [],
+};
 
 export function createDefaultFormValues(payouts: Payouts): ClassFormValues {
   return {
@@ -14,11 +23,15 @@ export function createDefaultFormValues(payouts: Payouts): ClassFormValues {
     title: '',
     category: null,
     description: '',
+    level: null,
+    language: '',
+    whatToBring: '',
     date: addCalendarDays(getDeviceDate(), 1),
     time: '18:00',
     timeZone: getDeviceTimeZone(),
     isTimeZoneSelected: false,
     durationMin: 60,
+    ...SINGLE_CLASS_VALUES,
     format: 'in_person',
     address: '',
     point: null,
@@ -39,10 +52,14 @@ export function convertToFormValues(yogaClass: ClassDetail): ClassFormValues {
     title: yogaClass.title,
     category: { id: yogaClass.categoryId, name: yogaClass.categoryName },
     description: yogaClass.description,
+    level: yogaClass.level,
+    language: yogaClass.language,
+    whatToBring: yogaClass.whatToBring,
     ...convertToWallTime(yogaClass.startsAt, timeZone),
     timeZone,
     isTimeZoneSelected: point !== null || format === 'online',
     durationMin: yogaClass.durationMin,
+    ...SINGLE_CLASS_VALUES,
     format,
     address: yogaClass.address ?? '',
     point,
@@ -52,6 +69,27 @@ export function convertToFormValues(yogaClass: ClassDetail): ClassFormValues {
     price: formatAmountInput(yogaClass.priceMinor, currency),
     currency,
     paymentMethods: yogaClass.paymentMethods,
+  };
+}
+
+/** The copy starts on the same weekday: the first one after both the original and today. */
+export function createDuplicateFormValues(yogaClass: ClassDetail): ClassFormValues {
+  const values = convertToFormValues(yogaClass);
+  const today = convertToWallTime(new Date(), values.timeZone).date;
+  let date = addCalendarDays(values.date, daysInWeek);
+  while (date <= today) date = addCalendarDays(date, daysInWeek);
+  return { ...values, date };
+}
+
+/** Returns null for a single class. */
+export function convertToNewSeries(values: ClassFormValues): NewSeries | null {
+  const { date, intervalWeeks, weekdays, endDate, excludedDates } = values;
+  if (intervalWeeks === null) return null;
+  return {
+    intervalWeeks,
+    weekdays: weekdays ?? [getWeekday(date)],
+    endDate: endDate ?? getDefaultEndDate(date),
+    excludedDates,
   };
 }
 
@@ -78,6 +116,9 @@ export function convertToClassFields(values: ClassFormValues): NewClass {
     title: values.title,
     categoryId: values.category.id,
     description: values.description,
+    level: values.level,
+    language: values.language,
+    whatToBring: values.whatToBring,
     startsAt: startsAt.toISOString(),
     timeZone: values.timeZone,
     durationMin: values.durationMin,

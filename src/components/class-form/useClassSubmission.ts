@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import type { RequestError } from '../../services/api/errorMessages';
 import {
   useCreateClassMutation,
   usePublishClassMutation,
+  usePublishSeriesMutation,
   useUpdateClassMutation,
+  useUpdateFollowingClassesMutation,
   type ClassDetail,
 } from '../../services/api/generatedApi';
 import { showServerErrors } from '../form/formErrors';
 import type { ClassFormValues } from './classFormSchema';
-import { convertToClassFields } from './classFormValues';
+import { convertToClassFields, convertToNewSeries } from './classFormValues';
 
 const FIELD_NAME_BY_PATH = {
   categoryId: 'category',
@@ -18,7 +21,10 @@ const FIELD_NAME_BY_PATH = {
   lng: 'point',
 } as const;
 
-type SubmitAction = 'save' | 'publish';
+export type SubmitAction = 'save' | 'saveFollowing' | 'publish';
+
+type ClassResult =
+  { data: ClassDetail; error?: undefined } | { data?: undefined; error: RequestError };
 
 export interface ClassSubmission {
   submitClass: (action: SubmitAction) => Promise<void>;
@@ -33,19 +39,36 @@ export function useClassSubmission(
   const [createClass] = useCreateClassMutation();
   const [updateClass] = useUpdateClassMutation();
   const [publishClass] = usePublishClassMutation();
+  const [publishSeries] = usePublishSeriesMutation();
+  const [updateFollowingClasses] = useUpdateFollowingClassesMutation();
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
   // A refused Publish leaves a saved draft, which the next attempt must update, not duplicate.
-  const [classId, setClassId] = useState(initialClassId);
+  const [savedDraft, setSavedDraft] = useState<{ data: ClassDetail; fieldsJson: string }>();
+  const classId = savedDraft?.data.id ?? initialClassId;
+
+  async function saveValues(values: ClassFormValues, action: SubmitAction): Promise<ClassResult> {
+    const fields = convertToClassFields(values);
+    const fieldsJson = JSON.stringify(fields);
+    // After a lost response the draft can be a series' first class, which saving again would move.
+    if (action === 'publish' && savedDraft?.fieldsJson === fieldsJson)
+      return { data: savedDraft.data };
+    const updateClasses = action === 'saveFollowing' ? updateFollowingClasses : updateClass;
+    const result = await (classId
+      ? updateClasses({ classId, classChanges: fields })
+      : createClass({ newClass: fields }));
+    if (result.data) setSavedDraft({ data: result.data, fieldsJson });
+    return result;
+  }
 
   async function sendValues(values: ClassFormValues, action: SubmitAction): Promise<void> {
-    const fields = convertToClassFields(values);
-    let result = await (classId
-      ? updateClass({ classId, classChanges: fields })
-      : createClass({ newClass: fields }));
-    if (result.data) setClassId(result.data.id);
-    if (result.data?.status === 'draft' && action === 'publish')
-      result = await publishClass({ classId: result.data.id });
-
+    let result = await saveValues(values, action);
+    if (result.data?.status === 'draft' && action === 'publish') {
+      const draftId = result.data.id;
+      const newSeries = convertToNewSeries(values);
+      result = await (newSeries
+        ? publishSeries({ classId: draftId, newSeries })
+        : publishClass({ classId: draftId }));
+    }
     if (result.error) showServerErrors(form, result.error, FIELD_NAME_BY_PATH);
     else onSubmitted(result.data);
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../theme/metrics';
@@ -16,10 +16,14 @@ export function useScrollThreshold(offsetY: number): [boolean, ScrollViewProps['
   ];
 }
 
+type ButtonVariant = 'floating' | 'header';
+
 interface OverlayHeaderProps {
   title: string;
   isCollapsed: boolean;
-  buttonVariant: 'floating' | 'header';
+  buttonVariant: ButtonVariant;
+  /** Returns an IconButton for the right side. */
+  renderAction: (variant: ButtonVariant) => ReactNode;
 }
 
 /** A back button over a cover that scrolls. It becomes a StackHeader once the cover has collapsed. */
@@ -27,13 +31,14 @@ export function OverlayHeader({
   title,
   isCollapsed,
   buttonVariant,
+  renderAction,
 }: OverlayHeaderProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.header}>
       {isCollapsed ? (
-        <StackHeader title={title} />
+        <StackHeader title={title} action={renderAction('header')} />
       ) : (
         <Row justify="space-between" style={[styles.buttons, { marginTop: insets.top }]}>
           <IconButton
@@ -42,6 +47,7 @@ export function OverlayHeader({
             variant={buttonVariant}
             onPress={() => navigation.goBack()}
           />
+          {renderAction(buttonVariant)}
         </Row>
       )}
     </View>

@@ -1,14 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { RequestError } from '../../services/api/errorMessages';
-import { useCancelClassMutation, type ClassDetail } from '../../services/api/generatedApi';
+import {
+  useCancelClassMutation,
+  useCancelFollowingClassesMutation,
+  type ClassDetail,
+} from '../../services/api/generatedApi';
+import { formatCount } from '../../utils/textFormat';
 import { BottomSheet, type SheetProps } from '../common/BottomSheet';
 import { LabelButton } from '../common/LabelButton';
 import { Notice } from '../common/Notice';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { showToast } from '../common/Toast';
 import { SingleFieldForm } from '../form/SingleFieldForm';
-import { createTextSchema } from '../form/textSchema';
+import { useClassSeries } from '../series/useClassSeries';
+import { reasonSchema } from './reasonSchema';
 
-const reasonSchema = createTextSchema(1, 500);
+const SCOPE_OPTIONS = [
+  { value: 'single', label: 'This class' },
+  { value: 'following', label: 'This and following' },
+];
 
 export function CancelClassSheet({
   yogaClass,
@@ -16,17 +26,31 @@ export function CancelClassSheet({
   onClose,
 }: SheetProps & { yogaClass: ClassDetail }): ReactElement {
   const [cancelClass] = useCancelClassMutation();
-  const { id: classId, enrolledCount } = yogaClass;
+  const [cancelFollowingClasses] = useCancelFollowingClassesMutation();
+  const [scope, setScope] = useState('single');
+  const series = useClassSeries(yogaClass);
+  const selectedSeries = scope === 'following' ? series : undefined;
+  const enrolledCount = selectedSeries?.followingBookingCount ?? yogaClass.enrolledCount;
+  const countText =
+    selectedSeries && formatCount(selectedSeries.followingClassCount, 'class', 'classes');
 
   async function submitReason(reason: string): Promise<RequestError | undefined> {
-    const { error } = await cancelClass({ classId, body: { reason } });
+    const cancelClasses = selectedSeries ? cancelFollowingClasses : cancelClass;
+    const { error } = await cancelClasses({ classId: yogaClass.id, body: { reason } });
     if (error) return error;
     onClose();
-    showToast('success', 'Class cancelled');
+    showToast('success', `${countText ?? 'Class'} cancelled`);
   }
 
   return (
-    <BottomSheet title="Cancel this class?" isVisible={isVisible} onClose={onClose}>
+    <BottomSheet
+      title={`Cancel ${countText ?? 'this class'}?`}
+      isVisible={isVisible}
+      onClose={onClose}
+    >
+      {series && series.followingClassCount > 1 && (
+        <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+      )}
       {enrolledCount > 0 && (
         <Notice
           tone="warning"
@@ -37,11 +61,15 @@ export function CancelClassSheet({
       <SingleFieldForm
         field={{ label: 'Reason', multiline: true }}
         schema={reasonSchema}
-        submitLabel="Cancel class"
+        submitLabel={`Cancel ${countText ?? 'class'}`}
         submitVariant="danger"
         onSubmit={submitReason}
       >
-        <LabelButton label="Keep class" variant="outline" onPress={onClose} />
+        <LabelButton
+          label={selectedSeries ? 'Keep classes' : 'Keep class'}
+          variant="outline"
+          onPress={onClose}
+        />
       </SingleFieldForm>
     </BottomSheet>
   );

@@ -10,6 +10,7 @@ import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { UserAvatar } from '../common/UserAvatar';
 import { EnrollmentActions } from './EnrollmentActions';
+import { RemoveStudentLink } from './RemoveStudentLink';
 
 export const EnrollmentRow = memo(function EnrollmentRow({
   enrollment,
@@ -26,13 +27,17 @@ export const EnrollmentRow = memo(function EnrollmentRow({
       <Column flex={1} gap="md">
         <Row gap="sm">
           <Column flex={1} gap="xs">
-            <AppText variant="bodyStrong">{student.displayName}</AppText>
+            <Row gap="sm" wrap>
+              <AppText variant="bodyStrong">{student.displayName}</AppText>
+              {enrollment.isFirstTime && <StatusTag label="first time" tone="info" />}
+            </Row>
             <Row gap="sm" wrap>
               {isStatusShown && <StatusTag {...TAG_BY_BOOKING_STATUS[status]} />}
               {paymentTag && <StatusTag {...paymentTag} />}
               <AppText variant="footnote" color="textSecondary">
                 {paymentMethod ? APPEARANCE_BY_METHOD[paymentMethod].title : 'Free'}
               </AppText>
+              <RemoveStudentLink key={enrollment.id} enrollment={enrollment} />
             </Row>
           </Column>
           <ChatButton otherMember={student} classId={enrollment.classId} variant="icon" />

@@ -8,6 +8,7 @@ import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { StatisticsRow } from '../common/StatisticsRow';
 import { Touchable } from '../common/Touchable';
+import { ClassActions } from './ClassActions';
 
 function listStatistics(
   { capacity, priceMinor, currency }: ClassDetail,
@@ -43,6 +44,8 @@ export function EnrollmentSummaryCard({
           <StatisticsRow statistics={listStatistics(yogaClass, totals)} />
         </>
       )}
+      <Divider />
+      <ClassActions yogaClass={yogaClass} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { getFieldErrorMessage, type RequestError } from '../../services/api/errorMessages';
-import { showErrorToast } from '../common/Toast';
+import { formatCalendarDate } from '../../utils/dateFormat';
+import { showErrorToast, showToast } from '../common/Toast';
 
 /**
  * Shows the server's field errors under their fields, and any other error in a toast.
@@ -15,12 +16,17 @@ export function showServerErrors<Values extends FieldValues>(
     get(form.getValues(), name) !== undefined;
   const fieldErrors = 'fieldErrors' in error ? error.fieldErrors : undefined;
 
+  const blockingDate = 'blockingDate' in error ? error.blockingDate : undefined;
+  const dateText = blockingDate && formatCalendarDate(blockingDate, 'shortDate');
   let hasFieldError = false;
   for (const [path, code] of Object.entries(fieldErrors ?? {})) {
     const name = fieldNameByPath[path] ?? path;
     if (!isFieldName(name)) continue;
-    form.setError(name, { message: getFieldErrorMessage(code) }, { shouldFocus: !hasFieldError });
+    const message = (dateText ? `${dateText}: ` : '') + getFieldErrorMessage(code);
+    form.setError(name, { message }, { shouldFocus: !hasFieldError });
     hasFieldError = true;
   }
-  if (!hasFieldError) showErrorToast('We couldn’t save this', error);
+  if (dateText)
+    showToast('danger', 'No classes were changed', `The class on ${dateText} blocks this edit.`);
+  else if (!hasFieldError) showErrorToast('We couldn’t save this', error);
 }

@@ -13,6 +13,7 @@ import { Column, Row } from '../common/Layout';
 import { PagedList } from '../common/PagedList';
 import { StateView } from '../common/StateView';
 import { UnderlineTabs } from '../common/UnderlineTabs';
+import { EarningsLinkCard } from '../earnings/EarningsLinkCard';
 import { PayoutStatusCard } from '../payouts/PayoutStatusCard';
 import { OwnClassListItem } from './OwnClassListItem';
 
@@ -56,7 +57,10 @@ export function TeacherHub({ tab, onTabChange }: TeacherHubProps): ReactElement 
 
   const header = (
     <Column gap="lg" style={styles.header}>
-      <PayoutStatusCard />
+      <Column gap="md">
+        <PayoutStatusCard />
+        <EarningsLinkCard />
+      </Column>
       <Column gap="xs">
         <Row gap="sm" justify="space-between" wrap>
           <AppText role="heading" variant="title">

@@ -14,7 +14,7 @@ import { ScrollRow } from '../search/ScrollRow';
 import { SearchField } from '../search/SearchField';
 
 /** The visible area replaces the radius. */
-const MAP_FILTER_NAMES: FilterName[] = ['categories', 'format', 'dates', 'price'];
+const MAP_FILTER_NAMES: FilterName[] = ['categories', 'format', 'level', 'dates', 'price'];
 
 export function MapSearchControls(): ReactElement {
   const [filters, changeFilters] = useClassFilters();

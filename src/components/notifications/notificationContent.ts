@@ -95,6 +95,20 @@ function formatReason({ cancelReason }: NotificationBooking): string {
   return cancelReason ? `: “${cancelReason}”` : '';
 }
 
+/** "2 later classes you booked", or null when the notification covers one class. */
+function formatLaterClasses({ classCount = 1 }: Notification['details']): string | null {
+  if (classCount === 1) return null;
+  return `${formatCount(classCount - 1, 'later class', 'later classes')} you booked`;
+}
+
+function describeClassCancellation(notification: BookingNotification): string {
+  const { class: yogaClass, booking, details } = notification;
+  const laterClasses = formatLaterClasses(details);
+  if (!laterClasses)
+    return `${yogaClass.title}${formatReason(booking)}. ${describeRefund(notification)}`.trim();
+  return `${formatDatedTitle(yogaClass)} and ${laterClasses}${formatReason(booking)}. Anything you paid is refunded in full.`;
+}
+
 function describeClassChanges({ class: yogaClass, details }: BookingNotification): string {
   const { changes = [] } = details;
   const clauses = [
@@ -102,7 +116,9 @@ function describeClassChanges({ class: yogaClass, details }: BookingNotification
     changes.includes('location') && 'has a new location',
     changes.includes('meeting_link') && 'has a new meeting link',
   ].filter(Boolean);
-  return `${formatDatedTitle(yogaClass)} ${clauses.join(' and ') || 'has new details'}.`;
+  const sentence = `${formatDatedTitle(yogaClass)} ${clauses.join(' and ') || 'has new details'}.`;
+  const laterClasses = formatLaterClasses(details);
+  return laterClasses ? `${sentence} ${laterClasses} changed too.` : sentence;
 }
 
 function describeForStudent(notification: BookingNotification): string {
@@ -115,7 +131,7 @@ function describeForStudent(notification: BookingNotification): string {
     case 'class_changed':
       return describeClassChanges(notification);
     case 'class_cancelled':
-      return `${title}${formatReason(booking)}. ${describeRefund(notification)}`.trim();
+      return describeClassCancellation(notification);
     case 'payment_received':
       return `${teacherName} received your ${formatAmount(notification)} for ${title}.`;
     case 'payment_failed':

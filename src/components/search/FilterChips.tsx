@@ -10,6 +10,7 @@ const FILTER_CHIPS = [
   { name: 'format', label: 'Format' },
   { name: 'price', label: 'Price' },
   { name: 'radiusKm', label: 'Distance' },
+  { name: 'level', label: 'Level' },
 ] as const;
 
 interface FilterChipsProps {

@@ -6,6 +6,7 @@ import { spacing } from '../../theme/metrics';
 import { formatDistance } from '../../utils/distance';
 import { CURRENCY_OPTIONS } from '../../utils/money';
 import { FORMAT_OPTIONS } from '../classes/classFormats';
+import { LevelChips } from '../classes/LevelChips';
 import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -15,6 +16,7 @@ import { SearchSelectField } from '../form/SearchSelectField';
 import type { FilterProps } from './filterFormValues';
 
 const RADII_KM = [5, 25, 100];
+const STUDENT_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 const MIN_DATE_FIELD_WIDTH = 150;
 const MIN_PRICE_FIELD_WIDTH = 100;
 
@@ -40,6 +42,15 @@ export function FormatFilter({ control }: FilterProps): ReactElement {
   return (
     <Section title="Format">
       <SegmentedControl options={options} value={value} onChange={onChange} />
+    </Section>
+  );
+}
+
+export function LevelFilter({ control }: FilterProps): ReactElement {
+  const { value, onChange } = useController({ control, name: 'level' }).field;
+  return (
+    <Section title="Level" note="Includes classes for all levels">
+      <LevelChips levels={STUDENT_LEVELS} value={value} onChange={onChange} />
     </Section>
   );
 }

@@ -11,7 +11,13 @@ import { BottomSheet, type SheetProps } from '../common/BottomSheet';
 import { LabelButton } from '../common/LabelButton';
 import { Column, Row } from '../common/Layout';
 import { CategoryFilter } from './CategoryFilter';
-import { DatesFilter, DistanceFilter, FormatFilter, PriceFilter } from './FilterFields';
+import {
+  DatesFilter,
+  DistanceFilter,
+  FormatFilter,
+  LevelFilter,
+  PriceFilter,
+} from './FilterFields';
 import {
   convertToFilters,
   convertToFormValues,
@@ -23,6 +29,7 @@ import {
 const COMPONENT_BY_FILTER: Record<FilterName, ComponentType<FilterProps>> = {
   categories: CategoryFilter,
   format: FormatFilter,
+  level: LevelFilter,
   dates: DatesFilter,
   price: PriceFilter,
   radiusKm: DistanceFilter,

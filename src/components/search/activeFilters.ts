@@ -5,6 +5,7 @@ import { formatCalendarDate } from '../../utils/dateFormat';
 import { formatDistance } from '../../utils/distance';
 import { formatShortAmount } from '../../utils/money';
 import { APPEARANCE_BY_FORMAT } from '../classes/classFormats';
+import { LABEL_BY_LEVEL } from '../classes/classLevels';
 
 export interface ActiveFilter {
   name: FilterName;
@@ -37,7 +38,7 @@ export function listActiveFilters(
   filters: ClassFilters,
   dateOptions: SelectOption<DateRange>[],
 ): ActiveFilter[] {
-  const { categories, format, dates, price } = filters;
+  const { categories, format, level, dates, price } = filters;
   const radiusKm = getActiveRadiusKm(filters);
   const activeFilters = categories.map((category): ActiveFilter => ({
     name: 'categories',
@@ -45,6 +46,7 @@ export function listActiveFilters(
     removal: { categories: categories.filter(({ id }) => id !== category.id) },
   }));
   if (format) activeFilters.push(createActiveFilter('format', APPEARANCE_BY_FORMAT[format].label));
+  if (level) activeFilters.push(createActiveFilter('level', LABEL_BY_LEVEL[level]));
   if (!dateOptions.some(({ value }) => isSameDateRange(value, dates)))
     activeFilters.push(createActiveFilter('dates', formatDateRange(dates)));
   if (price) activeFilters.push(createActiveFilter('price', formatPriceRange(price)));

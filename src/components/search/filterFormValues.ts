@@ -5,6 +5,7 @@ import { formatAmountInput } from '../../utils/money';
 import { parseAmount } from '../../utils/parseAmount';
 import { getDeviceCurrency } from '../../utils/timeZones';
 import { CLASS_FORMATS } from '../classes/classFormats';
+import { CLASS_LEVELS } from '../classes/classLevels';
 
 const priceFieldsSchema = yup.object({
   min: yup.string().trim().defined(),
@@ -39,6 +40,7 @@ const datesSchema = yup
 export const filterFormSchema = yup.object({
   categories: yup.mixed<ClassFilters['categories']>().defined(),
   format: yup.string().oneOf(CLASS_FORMATS).defined().nullable(),
+  level: yup.string().oneOf(CLASS_LEVELS).defined().nullable(),
   dates: datesSchema,
   price: priceSchema,
   radiusKm: yup.number().defined().nullable(),

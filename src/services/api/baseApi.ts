@@ -10,6 +10,7 @@ const UPLOAD_TIMEOUT_MS = 90_000;
 export interface ApiError {
   code: ErrorCode | 'network_unreachable' | 'request_timeout';
   fieldErrors?: ErrorResponse['fieldErrors'];
+  blockingDate?: ErrorResponse['blockingDate'];
 }
 
 interface ApiRequest {
@@ -24,8 +25,8 @@ function convertToApiError(error: unknown): ApiError {
   if (error.code === 'ECONNABORTED') return { code: 'request_timeout' };
   if (!error.response) return { code: 'network_unreachable' };
   // A proxy's error page has no `code`.
-  const { code = 'internal_error', fieldErrors } = error.response.data ?? {};
-  return { code, fieldErrors };
+  const { code = 'internal_error', fieldErrors, blockingDate } = error.response.data ?? {};
+  return { code, fieldErrors, blockingDate };
 }
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (

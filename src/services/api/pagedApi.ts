@@ -43,6 +43,14 @@ export const pagedApi = api.injectEndpoints({
       }),
       providesTags: ['Classes'],
     }),
+    listSeriesClassPages: build.infiniteQuery<ClassPage, { seriesId: string }, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: `/series/${encodeURIComponent(queryArg.seriesId)}/classes`,
+        params: { cursor },
+      }),
+      providesTags: ['Classes'],
+    }),
     listMyClassPages: build.infiniteQuery<ClassPage, ListMyClassesApiArg, Cursor>({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam: cursor }) => ({

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import type { RequestError } from '../../services/api/errorMessages';
+import { useRemoveEnrollmentMutation, type Enrollment } from '../../services/api/generatedApi';
+import { formatMinorAmount } from '../../utils/money';
+import { getFirstName } from '../../utils/textFormat';
+import { BottomSheet } from '../common/BottomSheet';
+import { LabelButton } from '../common/LabelButton';
+import { Notice } from '../common/Notice';
+import { TextLink } from '../common/TextLink';
+import { showToast } from '../common/Toast';
+import { SingleFieldForm } from '../form/SingleFieldForm';
+import { reasonSchema } from './reasonSchema';
+
+function describeRefund(enrollment: Enrollment): string {
+  const { paymentStatus, paymentMethod, amountMinor, refundedAmountMinor, currency } = enrollment;
+  if (paymentStatus !== 'paid' || paymentMethod === null) return 'There is nothing to refund.';
+  const amount = formatMinorAmount(amountMinor - refundedAmountMinor, currency);
+  return paymentMethod === 'cash'
+    ? `You’ll need to return their ${amount} in cash yourself.`
+    : `Their ${amount} is refunded in full.`;
+}
+
+export function RemoveStudentLink({ enrollment }: { enrollment: Enrollment }): ReactElement {
+  const [removeEnrollment] = useRemoveEnrollmentMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
+  const { displayName } = enrollment.student;
+
+  async function submitReason(reason: string): Promise<RequestError | undefined> {
+    const { error } = await removeEnrollment({ bookingId: enrollment.id, body: { reason } });
+    if (error) return error;
+    closeSheet();
+    showToast('success', `${displayName} was removed`);
+  }
+
+  return (
+    <>
+      {enrollment.canRemove && (
+        <TextLink
+          label="Remove"
+          accessibilityLabel={`Remove ${displayName}`}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      <BottomSheet
+        title={`Remove ${getFirstName(displayName)}?`}
+        isVisible={isSheetVisible}
+        onClose={closeSheet}
+      >
+        <Notice
+          tone="warning"
+          title={`${displayName}’s booking will be cancelled`}
+          message={`${describeRefund(enrollment)} They’ll see your reason.`}
+        />
+        <SingleFieldForm
+          field={{ label: 'Reason', multiline: true }}
+          schema={reasonSchema}
+          submitLabel="Remove student"
+          submitVariant="danger"
+          onSubmit={submitReason}
+        >
+          <LabelButton label="Keep student" variant="outline" onPress={closeSheet} />
+        </SingleFieldForm>
+      </BottomSheet>
+    </>
+  );
+}
