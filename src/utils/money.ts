@@ -5,6 +5,7 @@ import { getNumberFormatter } from './intlFormatters';
 const EXPONENT_BY_CURRENCY = new Map(currencies.map(({ code, digits }) => [code, digits]));
 /** For a currency that the server knows and this build does not. */
 const DEFAULT_EXPONENT = 2;
+const MIN_SHORTENED_AMOUNT_MINOR = 1_000_000;
 /** Funds, metals and test codes: in ISO 4217, but nobody pays in them. */
 const NON_TENDER_CODE_PATTERN = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|CG|OF|PF)..)$/;
 
@@ -30,20 +31,20 @@ function formatMajorUnits(
   }).format(amountMinor / 10 ** exponent);
 }
 
-/** "€18.00" */
-export function formatMinorAmount(amountMinor: number, currency: string): string {
-  return formatMajorUnits(amountMinor, currency, { style: 'currency', currency });
-}
-
 /** "€18" or "€18.50" */
 export function formatShortAmount(amountMinor: number, currency: string): string {
-  if (amountMinor % 10 ** getCurrencyExponent(currency) !== 0)
-    return formatMinorAmount(amountMinor, currency);
+  const isWhole = amountMinor % 10 ** getCurrencyExponent(currency) === 0;
   return formatMajorUnits(amountMinor, currency, {
     style: 'currency',
     currency,
-    minimumFractionDigits: 0,
+    ...(isWhole && { minimumFractionDigits: 0 }),
   });
+}
+
+/** "€18.00", but "IDR 150,000" */
+export function formatMinorAmount(amountMinor: number, currency: string): string {
+  if (amountMinor >= MIN_SHORTENED_AMOUNT_MINOR) return formatShortAmount(amountMinor, currency);
+  return formatMajorUnits(amountMinor, currency, { style: 'currency', currency });
 }
 
 /** "Free", "€18" or "€18.50" */

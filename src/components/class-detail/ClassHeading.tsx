@@ -34,7 +34,9 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
           <UserAvatar user={teacher} />
           <Column flex={1}>
             <Row gap="xxs">
-              <AppText variant="bodyStrong">{teacher.displayName}</AppText>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {teacher.displayName}
+              </AppText>
               <Icon name="chevron-forward" size={16} />
             </Row>
             <AppText variant="footnote" color="textSecondary">

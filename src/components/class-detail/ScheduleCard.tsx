@@ -13,19 +13,17 @@ import { IconLabel } from '../common/IconLabel';
 import { Column, Row } from '../common/Layout';
 
 function formatClassDates(yogaClass: ClassDetail, timeZone: string): string {
-  if (yogaClass.durationMin < minutesInDay)
-    return formatInstant(yogaClass.startsAt, 'longDate', timeZone);
-  return formatClassRange(yogaClass, 'shortDate', timeZone);
+  const { startsAt, durationMin } = yogaClass;
+  if (durationMin < minutesInDay) return formatInstant(startsAt, 'longDate', timeZone);
+  const endDate = formatInstant(getClassEnd(yogaClass), 'shortDate', timeZone);
+  return `${formatInstant(startsAt, 'shortDate', timeZone)} – ${endDate}`;
 }
 
-function formatClassRange(
-  yogaClass: ClassDetail,
-  style: 'shortDate' | 'time',
-  timeZone: string,
-): string {
-  return [yogaClass.startsAt, getClassEnd(yogaClass)]
-    .map((instant) => formatInstant(instant, style, timeZone))
-    .join(' – ');
+function formatClassTimes(yogaClass: ClassDetail, timeZone: string): string {
+  const startTime = formatInstant(yogaClass.startsAt, 'time', timeZone);
+  const endTime = formatInstant(getClassEnd(yogaClass), 'time', timeZone);
+  if (yogaClass.durationMin < minutesInDay) return `${startTime} – ${endTime}`;
+  return `Starts ${startTime}\nEnds ${endTime}`;
 }
 
 interface TimeZoneTileProps {
@@ -42,7 +40,7 @@ function TimeZoneTile({ yogaClass, label, timeZone }: TimeZoneTileProps): ReactE
       <AppText variant="micro" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant="heading">{formatClassRange(yogaClass, 'time', timeZone)}</AppText>
+      <AppText variant="heading">{formatClassTimes(yogaClass, timeZone)}</AppText>
       {dates !== formatClassDates(yogaClass, yogaClass.timeZone) && (
         <AppText variant="footnote" color="textSecondary">
           {dates}

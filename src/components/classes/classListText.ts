@@ -23,11 +23,16 @@ interface ClassListText {
   subtitle: string;
 }
 
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function getClassListText(
   yogaClass: ClassSummary,
   variant: ClassListVariant,
 ): ClassListText {
-  const duration = formatDuration(yogaClass.durationMin);
+  const isRetreat = yogaClass.format === 'retreat';
+  const duration = joinDetails(isRetreat && 'Retreat', formatDuration(yogaClass.durationMin));
   const localStart = formatLocalStart(yogaClass);
   if (variant === 'teacher') {
     return {
@@ -38,8 +43,8 @@ export function getClassListText(
   }
   return {
     start: variant === 'day' ? formatClassTime(yogaClass) : formatClassStart(yogaClass),
-    startDetail: localStart ?? duration,
-    subtitle: yogaClass.teacher.displayName,
+    startDetail: preventWrapping(localStart ?? duration),
+    subtitle: joinDetails(isRetreat && localStart && duration, yogaClass.teacher.displayName),
   };
 }
 

@@ -7,14 +7,15 @@ import { typography, type TextVariant } from '../../theme/typography';
 interface AppTextProps extends TextProps {
   variant: TextVariant;
   color?: ColorName;
-  align?: 'left' | 'center' | 'right';
+  align?: 'auto' | 'left' | 'center' | 'right';
 }
 
 /** Wraps instead of overflowing when it is in a Row. */
 export function AppText({
   variant,
   color = 'textPrimary',
-  align = 'left',
+  // A paragraph follows its own script's direction. Shorter text lines up with its neighbours.
+  align = variant === 'paragraph' ? 'auto' : 'left',
   style,
   ...textProps
 }: AppTextProps): ReactElement {

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme/metrics';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { GradientHeader } from './GradientHeader';
 import { Column, Row } from './Layout';
+
+/** On a narrower screen, the longest title would wrap beside its button. */
+const MIN_DISPLAY_TITLE_WIDTH = 350;
 
 interface TabHeaderProps {
   title: string;
@@ -15,6 +18,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, action, children }: TabHeaderProps): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <GradientHeader>
       <Row gap="md" style={styles.titleRow}>
@@ -22,7 +26,7 @@ export function TabHeader({ title, overline, action, children }: TabHeaderProps)
           {overline}
           <AppText
             role="heading"
-            variant="display"
+            variant={width < MIN_DISPLAY_TITLE_WIDTH ? 'title' : 'display'}
             color="onHeader"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
