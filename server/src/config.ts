@@ -5,6 +5,8 @@ export const databaseConfigSchema = z.object({
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({
+  /** Connections for requests. Jobs get as many again. */
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),

@@ -11,6 +11,7 @@ await runCommand(async () => {
   const logger = createLogger(config.LOG_LEVEL);
   await runService({
     databaseUrl: config.DATABASE_URL,
+    databasePoolSize: config.DATABASE_POOL_SIZE,
     host: config.HOST,
     port: config.PORT,
     publicUrl: config.PUBLIC_URL,

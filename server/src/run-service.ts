@@ -1,6 +1,6 @@
-import { createPool } from './database/pool.js';
+import { createPool, DEFAULT_POOL_SIZE } from './database/pool.js';
 import { jobHandlers } from './job-handlers.js';
-import { startJobRunner } from './jobs/job-runner.js';
+import { runJobs, RUNNER_COUNT } from './jobs/job-runner.js';
 import { startServer, type ServerOptions } from './server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -11,18 +11,24 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   });
 }
 
-/** Runs the server and the job runner until SIGINT or SIGTERM, then lets their work finish. */
+/** Runs the server and the job runners until SIGINT or SIGTERM, then lets their work finish. */
 export async function runService(options: ServerOptions): Promise<void> {
-  const { databaseUrl, logger } = options;
+  const { databaseUrl, databasePoolSize = DEFAULT_POOL_SIZE, logger } = options;
   const server = await startServer(options);
   // With a pool of their own, a backlog of jobs cannot make requests wait for a connection.
-  const jobPool = createPool(databaseUrl, logger);
-  const jobRunner = await startJobRunner({ ...server.context, pool: jobPool }, jobHandlers);
+  const jobPool = createPool(databaseUrl, logger, databasePoolSize + RUNNER_COUNT);
+  const jobController = new AbortController();
+  const jobsStopped = runJobs(
+    { ...server.context, pool: jobPool },
+    jobHandlers,
+    jobController.signal,
+  );
   logger.info({ url: server.url }, 'server started');
 
   const signal = await waitForShutdownSignal();
   logger.info({ signal }, 'server stopping');
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-  await jobRunner.stop();
+  jobController.abort();
+  await jobsStopped;
   await Promise.all([server.stop(), jobPool.end()]);
 }

@@ -11,6 +11,7 @@ import { startSocketServer } from './realtime/socket-server.js';
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
+  databasePoolSize?: number;
   host: string;
   /** 0 selects a free port. */
   port: number;
@@ -40,7 +41,7 @@ async function listenOnPort(httpServer: Server, host: string, port: number): Pro
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, host, logger, adapters } = options;
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, options.databasePoolSize);
   await assertDatabaseReachable(pool);
 
   const httpServer = createServer();

@@ -4,6 +4,6 @@ import { repeatErasure } from './deletion-service.js';
 import { settleDeletedAccount } from './settle-deleted-account.js';
 
 export const deletionJobHandlers = [
-  defineJobHandler(settleDeletedAccountJob, settleDeletedAccount),
+  defineJobHandler(settleDeletedAccountJob, settleDeletedAccount, 'smtp'),
   defineJobHandler(repeatErasureJob, ({ pool }, { userId }) => repeatErasure(pool, userId)),
 ];

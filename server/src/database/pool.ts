@@ -2,6 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { ConfigError } from '../config.js';
 
+export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 // Every bigint here (amounts, counts, sequence numbers) is below Number.MAX_SAFE_INTEGER.
@@ -10,7 +11,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 export function createPool(
   databaseUrl: string,
   logger: Logger,
-  maxConnectionCount?: number,
+  maxConnectionCount = DEFAULT_POOL_SIZE,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

@@ -8,11 +8,15 @@ export interface Job<Payload> {
   payloadSchema: z.ZodType<Payload>;
 }
 
+export const EXTERNAL_SERVICES = ['smtp', 'stripe', 'paypal'] as const;
+
 /** A handler that throws is retried with exponential backoff, so it must be idempotent. */
 export interface JobHandler {
   name: string;
   /** A cron expression in UTC, for a job that nothing enqueues. */
   schedule?: string;
+  /** The external service that `run` waits for. */
+  service?: (typeof EXTERNAL_SERVICES)[number];
   run: (context: AppContext, payload: unknown) => Promise<void>;
 }
 
@@ -25,9 +29,11 @@ interface EnqueueOptions {
 export function defineJobHandler<Payload>(
   job: Job<Payload>,
   run: (context: AppContext, payload: Payload) => Promise<void>,
+  service?: JobHandler['service'],
 ): JobHandler {
   return {
     name: job.name,
+    service,
     run: (context, payload) => run(context, job.payloadSchema.parse(payload)),
   };
 }

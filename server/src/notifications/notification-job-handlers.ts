@@ -43,5 +43,5 @@ async function sendUserEmail(
 
 export const notificationJobHandlers = [
   defineJobHandler(deliverNotificationJob, deliverNotification),
-  defineJobHandler(sendUserEmailJob, sendUserEmail),
+  defineJobHandler(sendUserEmailJob, sendUserEmail, 'smtp'),
 ];

@@ -1,21 +1,12 @@
-import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createSmtpMailer } from '../../src/mail/smtp-mailer.js';
+import { startSmtpServer } from '../support/smtp-server.js';
 
 const EMAIL = { to: 'maya@example.com', subject: 'Class changed', text: 'It starts at 18:00.' };
 
 async function createMailerForServer(serverOptions) {
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS', 'AUTH'],
-    disableReverseLookup: true,
-    ...serverOptions,
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => smtpServer.close());
-  return createSmtpMailer(`smtp://127.0.0.1:${listener.address().port}`, 'hello@tadasa.example');
+  return createSmtpMailer(await startSmtpServer(serverOptions), 'hello@tadasa.example');
 }
 
 describe('createSmtpMailer', () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createTestChat, emitMessage } from '../chat/chat-factories.js';
+import { startServerProcess } from '../support/server-process.js';
 import { startTestServer } from '../support/start-test-server.js';
 import { server } from '../support/test-server.js';
-import { startServerProcess } from './server-process.js';
 import { connectSocket, recordEvents, waitForEvent } from './test-sockets.js';
 
 const RECOVERY_TIMEOUT_MS = 20_000;

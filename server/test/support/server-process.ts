@@ -3,23 +3,29 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
-import { server } from '../support/test-server.js';
+import { startSmtpServer } from './smtp-server.js';
+import { server } from './test-server.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+/** Identifies the child processes' connections in pg_stat_activity. */
+export const PROCESS_APPLICATION_NAME = 'tadasa-test-process';
 
 /** Runs the production entry point as a child process on the test database. */
-export async function startServerProcess() {
+export async function startServerProcess(environment: object = {}) {
   const childProcess = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       DATABASE_URL: server.databaseUrl,
+      DATABASE_POOL_SIZE: '4',
+      PGAPPNAME: PROCESS_APPLICATION_NAME,
       HOST: '127.0.0.1',
       PORT: '0',
       PUBLIC_URL: server.url,
-      // Required by the configuration. No test that uses this process sends an email.
-      SMTP_URL: 'smtp://mail.invalid',
+      SMTP_URL: await startSmtpServer(),
       MAIL_FROM: 'tadasa@example.com',
+      ...server.provider.environment,
+      ...environment,
     },
   });
   const exit = once(childProcess, 'exit');
@@ -30,9 +36,14 @@ export async function startServerProcess() {
   }
   onTestFinished(() => stopProcess('SIGKILL'));
 
-  for await (const line of createInterface(childProcess.stdout)) {
+  const logLines = createInterface(childProcess.stdout);
+  for await (const line of logLines) {
     const { msg, url } = JSON.parse(line);
-    if (msg === 'server started') return { url, stopProcess };
+    if (msg !== 'server started') continue;
+    // A process whose log is not read blocks once the pipe is full.
+    logLines.close();
+    childProcess.stdout.resume();
+    return { url, stopProcess };
   }
   throw new Error('The server process exited before logging "server started"');
 }
