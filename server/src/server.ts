@@ -9,6 +9,9 @@ import { assertDatabaseReachable, createPool } from './database/pool.js';
 import { acceptSocketConnections } from './realtime/socket-connections.js';
 import { startSocketServer } from './realtime/socket-server.js';
 
+/** Longer than a load balancer's usual 60 seconds, so that it never reuses a closed connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
   databasePoolSize?: number;
@@ -44,7 +47,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(databaseUrl, logger, options.databasePoolSize);
   await assertDatabaseReachable(pool);
 
-  const httpServer = createServer();
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const { socketServer, stopSocketServer } = await startSocketServer(
     httpServer,
     databaseUrl,

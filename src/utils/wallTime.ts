@@ -22,7 +22,8 @@ export function convertToWallTime(instant: Date | string, timeZone: string): Wal
   }).format(date);
   return {
     date: monthDayYear.replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2'),
-    time: getDateFormatter('en-GB', {
+    // Not a 24-hour locale: iOS rewrites those when the user has chosen a 12-hour clock.
+    time: getDateFormatter('en-US', {
       timeZone,
       hour: '2-digit',
       minute: '2-digit',

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { RevealErrorContext } from '../../contexts/RevealErrorContext';
@@ -7,6 +7,10 @@ import { createStyleHook, useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+
+/** iOS does not present a modal while another is still closing. ActionSheet animates for 200 ms. */
+const HIDE_DURATION_MS = 350;
+let lastHideTimeMs = -Infinity;
 
 export interface SheetProps {
   isVisible: boolean;
@@ -42,9 +46,22 @@ export function BottomSheet({
     dismissHandlerRef.current = isVisible ? onClose : undefined;
   }, [isVisible, onClose]);
 
+  // A layout effect, so that it precedes the opening of another sheet in the same update.
+  useLayoutEffect(() => {
+    if (isVisible || !sheetRef.current?.isOpen()) return;
+    sheetRef.current.hide();
+    lastHideTimeMs = performance.now();
+  }, [isVisible]);
+
   useEffect(() => {
-    if (isVisible) sheetRef.current?.show();
-    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+    if (!isVisible) return;
+    const delayMs = lastHideTimeMs + HIDE_DURATION_MS - performance.now();
+    if (delayMs <= 0) {
+      sheetRef.current?.show();
+      return;
+    }
+    const timer = setTimeout(() => sheetRef.current?.show(), delayMs);
+    return () => clearTimeout(timer);
   }, [isVisible]);
 
   return (

@@ -36,7 +36,7 @@ export function StatisticsRow({
     );
   }
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="sm" align="flex-start">
       {statistics.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
@@ -44,7 +44,7 @@ export function StatisticsRow({
             <AppText variant={valueVariant} align="center">
               {value}
             </AppText>
-            <AppText variant="footnote" color="textSecondary" align="center">
+            <AppText variant="micro" color="textSecondary" align="center">
               {label}
             </AppText>
           </Column>
