@@ -1,7 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
+import type { NewClass } from '../../src/classes/class-schemas.js';
 import type { DemoPerson } from './demo-people.js';
 
-export type DemoBookingOutcome = 'confirmed' | 'paid' | 'attended' | 'no_show';
+const REFUND_INTERVAL_WEEKS = 4;
+
+export type DemoBookingOutcome = 'confirmed' | 'paid' | 'attended' | 'no_show' | 'refunded';
 
 export interface DemoDate {
   /** Days from today in the teacher's city, or from next Saturday for a weekend class. */
@@ -11,11 +14,13 @@ export interface DemoDate {
   demoBooking?: DemoBookingOutcome;
   isDraft?: true;
   wasRescheduled?: true;
+  /** The teacher refunded one student after the class. */
+  hasRefund?: boolean;
   cancelReason?: string;
 }
 
 /** Each of `dates` becomes a class. One that lasts longer than a day is a retreat. */
-export interface DemoClass {
+export interface DemoClass extends Pick<NewClass, 'level' | 'language' | 'whatToBring'> {
   teacher: DemoPerson;
   title: string;
   categoryName: string;
@@ -40,4 +45,16 @@ export function listWeeklyDates({
     dayOffset: dayOffset + weekIndex * daysInWeek,
     enrolledCount: Math.floor(enrolledCount / (weekIndex + 1)),
   }));
+}
+
+/** One date a week for each of `enrolledCounts`, the last at `lastDayOffset`. */
+export function listPastWeeklyDates(lastDayOffset: number, enrolledCounts: number[]): DemoDate[] {
+  return enrolledCounts.map((enrolledCount, index) => {
+    const weeksBeforeLast = enrolledCounts.length - 1 - index;
+    return {
+      dayOffset: lastDayOffset - weeksBeforeLast * daysInWeek,
+      enrolledCount,
+      hasRefund: weeksBeforeLast % REFUND_INTERVAL_WEEKS === 0,
+    };
+  });
 }

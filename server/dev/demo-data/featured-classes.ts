@@ -1,4 +1,4 @@
-import type { DemoClass } from './demo-class.js';
+import { listPastWeeklyDates, type DemoClass } from './demo-class.js';
 import { AIKO, INES, RITA, SARA, TOMAS } from './demo-people.js';
 
 /** The classes that the demo teacher teaches or the demo student has booked. */
@@ -6,9 +6,12 @@ export const FEATURED_CLASSES: DemoClass[] = [
   {
     teacher: INES,
     title: 'Seaside Morning Vinyasa',
+    level: 'all_levels',
+    language: 'English and Spanish',
+    whatToBring: 'Water and a light layer. Mats are provided.',
     categoryName: 'Vinyasa',
     description:
-      'Start the weekend with a steady, breath-led flow on the sand, ending with a long rest to the sound of the waves. All levels welcome. Mats are provided; bring water and a light layer.',
+      'Start the weekend with a steady, breath-led flow on the sand, ending with a long rest to the sound of the waves.',
     location: {
       address: 'Platja del Bogatell, Passeig Marítim 80, Barcelona',
       lat: 41.3942,
@@ -20,15 +23,16 @@ export const FEATURED_CLASSES: DemoClass[] = [
     priceMinor: 1800,
     isWeekendClass: true,
     dates: [
-      { dayOffset: -28, enrolledCount: 9 },
-      { dayOffset: -21, enrolledCount: 12 },
-      { dayOffset: -14, enrolledCount: 11 },
+      ...listPastWeeklyDates(-14, [3, 4, 4, 5, 4, 6, 5, 7, 6, 8, 7, 7, 9, 8, 10, 9, 9, 12, 11]),
       { dayOffset: 0, enrolledCount: 10, demoBooking: 'paid' },
+      { dayOffset: 7, enrolledCount: 4 },
+      { dayOffset: 14, enrolledCount: 2 },
     ],
   },
   {
     teacher: INES,
     title: 'Slow Evening Yin',
+    level: 'beginner',
     categoryName: 'Yin',
     description:
       'Five long, supported holds to end the day. Have two cushions and a blanket nearby.',
@@ -37,10 +41,7 @@ export const FEATURED_CLASSES: DemoClass[] = [
     durationMin: 60,
     capacity: 25,
     priceMinor: 1000,
-    dates: [
-      { dayOffset: -8, enrolledCount: 14 },
-      { dayOffset: 6, enrolledCount: 7 },
-    ],
+    dates: [...listPastWeeklyDates(-1, [6, 9, 8, 11, 14, 12]), { dayOffset: 6, enrolledCount: 7 }],
   },
   {
     teacher: INES,
@@ -75,6 +76,8 @@ export const FEATURED_CLASSES: DemoClass[] = [
   {
     teacher: RITA,
     title: 'Golden Hour Hatha',
+    level: 'all_levels',
+    language: 'Portuguese and English',
     categoryName: 'Hatha',
     description:
       'Classical postures, held without hurry, while the sun sets over the river. Mats and blocks are provided.',
@@ -93,6 +96,7 @@ export const FEATURED_CLASSES: DemoClass[] = [
   {
     teacher: TOMAS,
     title: 'Midday Meditation',
+    level: 'beginner',
     categoryName: 'Meditation',
     description:
       'A guided pause that fits into a lunch break. Sit on a cushion or a chair; no experience is needed.',
@@ -112,9 +116,9 @@ export const FEATURED_CLASSES: DemoClass[] = [
   {
     teacher: TOMAS,
     title: 'Forest Breathwork',
+    whatToBring: 'A blanket to lie on, and shoes for a short walk.',
     categoryName: 'Breathwork',
-    description:
-      'A short walk into the pines, then an hour of guided breathing. Bring a blanket to lie on.',
+    description: 'A short walk into the pines, then an hour of guided breathing.',
     location: { address: 'Parque Florestal de Monsanto, Lisbon', lat: 38.7293, lng: -9.1846 },
     startTime: '10:00',
     durationMin: 90,
@@ -130,6 +134,7 @@ export const FEATURED_CLASSES: DemoClass[] = [
   {
     teacher: SARA,
     title: 'Ashtanga Foundations',
+    level: 'beginner',
     categoryName: 'Ashtanga',
     description: 'A free community class on the sun salutations and the standing sequence.',
     location: { address: 'Jardim da Estrela, Lisbon', lat: 38.7147, lng: -9.1592 },

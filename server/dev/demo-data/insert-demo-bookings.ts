@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { min, subHours } from 'date-fns';
 import type { BookingRow } from '../../src/bookings/booking-repository.js';
-import {
-  createInitialState,
-  getBookingChanges,
-  type BookingEvent,
-  type BookingState,
-} from '../../src/bookings/booking-transitions.js';
+import { createInitialState, type BookingState } from '../../src/bookings/booking-transitions.js';
 import { reserveSeat } from '../../src/bookings/seat-repository.js';
 import type { ClassRow } from '../../src/classes/class-repository.js';
 import type { DemoBookingOutcome, DemoDate } from './demo-class.js';
@@ -17,26 +12,41 @@ const UNPAID_BOOKING_COUNT = 2;
 const LATEST_BOOKING_AGE_HOURS = 42;
 const BOOKING_INTERVAL_HOURS = 5;
 
-const EVENTS_BY_OUTCOME: Record<DemoBookingOutcome, BookingEvent[]> = {
-  confirmed: [],
-  paid: [{ type: 'cash_received' }],
-  attended: [{ type: 'cash_received' }, { type: 'attendance_recorded', status: 'attended' }],
-  no_show: [{ type: 'attendance_recorded', status: 'no_show' }],
+const STATUS_BY_OUTCOME: Record<DemoBookingOutcome, BookingState['status']> = {
+  confirmed: 'confirmed',
+  paid: 'confirmed',
+  attended: 'attended',
+  no_show: 'no_show',
+  refunded: 'attended',
 };
 
-function createBookingState({ priceMinor }: ClassRow, outcome: DemoBookingOutcome): BookingState {
-  return EVENTS_BY_OUTCOME[outcome].reduce(
-    (state, event) => ({ ...state, ...getBookingChanges(state, event) }),
-    createInitialState(priceMinor === 0 ? null : 'cash', priceMinor),
-  );
+/** Students take turns at the class's methods. One who has not paid pays at class, if that is offered. */
+function createBookingState(
+  { priceMinor, paymentMethods }: ClassRow,
+  outcome: DemoBookingOutcome,
+  studentIndex: number,
+): BookingState {
+  const status = STATUS_BY_OUTCOME[outcome];
+  const isUnpaid = outcome === 'confirmed' || outcome === 'no_show';
+  if (isUnpaid && paymentMethods.includes('cash'))
+    return { ...createInitialState('cash', priceMinor), status };
+
+  const paymentMethod = paymentMethods[studentIndex % paymentMethods.length] ?? null;
+  const isRefunded = outcome === 'refunded';
+  return {
+    ...createInitialState(paymentMethod, priceMinor),
+    status,
+    paymentStatus: isRefunded ? 'refunded' : 'paid',
+    refundedAmountMinor: isRefunded ? priceMinor : 0,
+  };
 }
 
 function selectOutcome(
-  { dayOffset, cancelReason }: DemoDate,
+  { dayOffset, cancelReason, hasRefund }: DemoDate,
   studentIndex: number,
 ): DemoBookingOutcome {
   if (cancelReason) return 'confirmed';
-  if (dayOffset < 0) return 'attended';
+  if (dayOffset < 0) return hasRefund && studentIndex === 0 ? 'refunded' : 'attended';
   return studentIndex < UNPAID_BOOKING_COUNT ? 'confirmed' : 'paid';
 }
 
@@ -57,7 +67,7 @@ export async function insertDemoBookings(
   const bookings: BookingRow[] = [];
   for (const [index, { student, outcome }] of attendees.entries()) {
     const booking: BookingRow = {
-      ...createBookingState(yogaClass, outcome),
+      ...createBookingState(yogaClass, outcome, index),
       id: randomUUID(),
       classId: yogaClass.id,
       studentId: await findOrInsertDemoUser(context, student),

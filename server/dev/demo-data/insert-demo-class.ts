@@ -1,4 +1,4 @@
-import { minutesInDay } from 'date-fns/constants';
+import { daysInWeek, minutesInDay } from 'date-fns/constants';
 import { applyEventToBookings } from '../../src/bookings/apply-booking-event.js';
 import type { BookingRow } from '../../src/bookings/booking-repository.js';
 import { findOrInsertCategory } from '../../src/classes/category-repository.js';
@@ -11,7 +11,12 @@ import {
   saveClassStatus,
   type ClassRow,
 } from '../../src/classes/class-repository.js';
-import { queryRow } from '../../src/database/queries.js';
+import { getClassDate } from '../../src/classes/wall-time.js';
+import {
+  findAmountError,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+} from '../../src/money/payment-methods.js';
 import type { DemoClass, DemoDate } from './demo-class.js';
 import { insertDemoBookings } from './insert-demo-bookings.js';
 import { findOrInsertDemoUser, type DemoContext } from './insert-demo-users.js';
@@ -23,21 +28,24 @@ export interface InsertedClass {
   bookings: BookingRow[];
 }
 
-/** PostgreSQL converts the wall time, because the server has no time zone library. */
-async function getStartTime(
-  { transaction, now }: DemoContext,
+function getStartTime(
+  now: Date,
   { teacher, startTime, isWeekendClass }: DemoClass,
   { dayOffset }: DemoDate,
-): Promise<Date> {
-  const { startsAt } = await queryRow<{ startsAt: Date }>(
-    transaction,
-    `SELECT (today + CASE WHEN $5 THEN days_to_saturday ELSE 0 END + $3::integer + $4::time)
-       AT TIME ZONE $2 AS "startsAt"
-     FROM CAST($1::timestamptz AT TIME ZONE $2 AS date) AS today,
-       CAST(7 - EXTRACT(dow FROM today + 1) AS integer) AS days_to_saturday`,
-    [now, teacher.city.timeZone, dayOffset, startTime, isWeekendClass],
+): Date {
+  const { timeZone } = teacher.city;
+  const today = getClassDate({ startsAt: now, timeZone });
+  const daysToSaturday = daysInWeek - ((today.dayOfWeek + 1) % daysInWeek);
+  const date = today.add({ days: dayOffset + (isWeekendClass ? daysToSaturday : 0) });
+  return new Date(date.toZonedDateTime({ timeZone, plainTime: startTime }).epochMilliseconds);
+}
+
+function listPaymentMethods({ teacher, location, priceMinor }: DemoClass): PaymentMethod[] {
+  if (priceMinor === 0) return [];
+  const price = { amountMinor: priceMinor, currency: teacher.city.currency };
+  return PAYMENT_METHODS.filter((method) =>
+    method === 'cash' ? 'address' in location : !findAmountError(method, price),
   );
-  return startsAt;
 }
 
 function getFormat({ location, durationMin }: DemoClass): ClassRow['format'] {
@@ -62,8 +70,8 @@ async function insertDemoDraft(
     currency,
     categoryId: category.id,
     format: getFormat(demoClass),
-    startsAt: await getStartTime(context, demoClass, date),
-    paymentMethods: demoClass.priceMinor === 0 ? [] : ['cash'],
+    startsAt: getStartTime(now, demoClass, date),
+    paymentMethods: listPaymentMethods(demoClass),
   });
   return getOwnClass(
     transaction,

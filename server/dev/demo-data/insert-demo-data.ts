@@ -8,6 +8,8 @@ import { FEATURED_CLASSES } from './featured-classes.js';
 import { insertDemoClass, type InsertedClass } from './insert-demo-class.js';
 import { insertDemoConversations } from './insert-demo-conversations.js';
 import { insertDemoNotifications } from './insert-demo-notifications.js';
+import { insertDemoPayments } from './insert-demo-payments.js';
+import { insertDemoSeries } from './insert-demo-series.js';
 import type { DemoContext } from './insert-demo-users.js';
 import { WEEKLY_CLASSES } from './weekly-classes.js';
 
@@ -44,6 +46,7 @@ async function insertDemoClasses(
     for (const date of demoClass.dates) {
       classes.push(await insertDemoClass(context, demoClass, date));
     }
+    await insertDemoSeries(context, classes.slice(-demoClass.dates.length));
   }
   return classes;
 }
@@ -62,6 +65,7 @@ export function insertDemoData({ pool }: Pick<AppContext, 'pool'>): Promise<void
     );
     if (!hasBookingInsideCutoff) await insertDemoClasses(context, [createImminentClass(now)]);
 
+    await insertDemoPayments(context);
     await insertDemoConversations(context, classes);
     await insertDemoNotifications(context, classes);
   });

@@ -43,6 +43,7 @@ export async function findOrInsertDemoUser(
     await saveTeacherProfile(transaction, {
       ...user.teacherProfile,
       ...teacherProfile,
+      paypalEmail: getDemoEmail(person),
       acceptsCash: true,
     });
   }

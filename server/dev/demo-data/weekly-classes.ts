@@ -5,6 +5,7 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: RITA,
     title: 'Rooftop Sunset Flow',
+    level: 'intermediate',
     categoryName: 'Vinyasa',
     description: 'A small class on a roof in Alfama. Some experience helps.',
     location: { address: 'Largo das Portas do Sol 3, Lisbon', lat: 38.7124, lng: -9.1305 },
@@ -29,6 +30,7 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: PAU,
     title: 'Led Primary Series',
+    level: 'advanced',
     categoryName: 'Ashtanga',
     description: 'The full series at a steady count. For students who know the sun salutations.',
     location: { address: 'Carrer de Verdi 32, Barcelona', lat: 41.4036, lng: 2.1569 },
@@ -41,6 +43,7 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: PAU,
     title: 'Park Power Flow',
+    level: 'intermediate',
     categoryName: 'Vinyasa',
     description: 'Strength and balance on the grass. Bring your own mat.',
     location: { address: 'Parc de la Ciutadella, Barcelona', lat: 41.3881, lng: 2.1873 },
@@ -53,6 +56,8 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: LENA,
     title: 'Yin and Sound Bath',
+    level: 'all_levels',
+    language: 'German',
     categoryName: 'Yin',
     description: 'Long holds with singing bowls in a warm courtyard studio.',
     location: { address: 'Kastanienallee 79, Berlin', lat: 52.5377, lng: 13.4092 },
@@ -65,6 +70,7 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: OLIVER,
     title: 'Hatha for Stiff Backs',
+    level: 'beginner',
     categoryName: 'Hatha',
     description: 'Careful, well-explained movement for the neck, shoulders and lower back.',
     location: { address: '14 Exmouth Market, London', lat: 51.5257, lng: -0.1095 },
@@ -77,6 +83,7 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: JADA,
     title: 'Riverside Vinyasa',
+    level: 'advanced',
     categoryName: 'Vinyasa',
     description: 'An energetic flow to music on the lawn by the Hudson.',
     location: { address: 'Pier 45, Hudson River Park, New York', lat: 40.7331, lng: -74.0117 },
@@ -173,6 +180,7 @@ export const WEEKLY_CLASSES: DemoClass[] = [
   {
     teacher: NADIA,
     title: 'Beginners’ Slow Flow',
+    level: 'beginner',
     categoryName: 'Vinyasa',
     description: 'Learn the basic poses and how to link them, with time for questions.',
     location: { address: '27 Broadway Market, London', lat: 51.5364, lng: -0.0617 },

@@ -15,7 +15,7 @@ async function queryRows(sql: string) {
 }
 
 describe('insertDemoData', () => {
-  it('publishes 80 classes of 12 teachers in 8 cities and 6 currencies', async () => {
+  it('publishes 82 classes of 12 teachers in 8 cities and 6 currencies', async () => {
     await insertDemoData(server.context);
 
     const counts = await queryRows(
@@ -25,7 +25,7 @@ describe('insertDemoData', () => {
        WHERE status = 'published'`,
     );
 
-    expect(counts).toEqual([{ classes: 80, teachers: 12, cities: 8, currencies: 6 }]);
+    expect(counts).toEqual([{ classes: 82, teachers: 12, cities: 8, currencies: 6 }]);
   });
 
   it('adds nothing when it runs again', async () => {
@@ -84,6 +84,14 @@ describe('insertDemoData', () => {
 
     const { body } = await api.get('/me/class-counts');
 
-    expect(body).toEqual({ draft: 1, published: 3, past: 4 });
+    expect(body).toEqual({ draft: 1, published: 5, past: 25 });
+  });
+
+  it('gives the demo teacher six months of earnings by card, PayPal and cash', async () => {
+    const api = await signInToDemo('ines@example.com');
+
+    const { body } = await api.get('/me/earnings?firstMonth=2027-01&lastMonth=2027-06');
+
+    expect(body.items.map(({ methods }) => methods.length)).toEqual([3, 3, 3, 3, 3, 3]);
   });
 });
