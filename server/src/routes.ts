@@ -10,6 +10,7 @@ import { categoryRoutes } from './classes/category-routes.js';
 import { classRoutes } from './classes/class-routes.js';
 import { discoveryRoutes } from './discovery/discovery-routes.js';
 import { earningsRoutes } from './earnings/earnings-routes.js';
+import { followRoutes } from './follows/follow-routes.js';
 import { geocodingRoutes } from './geocoding/geocoding-routes.js';
 import { healthRoutes } from './http/health-routes.js';
 import type { Route } from './http/route.js';
@@ -20,10 +21,12 @@ import { paymentRoutes } from './payments/payment-routes.js';
 import { payoutRoutes } from './payments/payout-routes.js';
 import { webhookRoutes } from './payments/webhook-routes.js';
 import { photoRoutes } from './photos/photo-routes.js';
+import { practiceRoutes } from './practice/practice-routes.js';
 import { reviewRoutes } from './reviews/review-routes.js';
 import { seriesRoutes } from './series/series-routes.js';
 import { shareRoutes } from './share/share-routes.js';
 import { userRoutes } from './users/user-routes.js';
+import { waitlistRoutes } from './waitlist/waitlist-routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -41,7 +44,10 @@ export const routes: Route[] = [
   ...seriesRoutes,
   ...bookingRoutes,
   ...enrollmentRoutes,
+  ...waitlistRoutes,
   ...reviewRoutes,
+  ...followRoutes,
+  ...practiceRoutes,
   ...announcementRoutes,
   ...earningsRoutes,
   ...shareRoutes,

@@ -16,8 +16,11 @@ import { ExtendSeriesScreen } from '../screens/ExtendSeriesScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { ReviewsScreen } from '../screens/ReviewsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TeacherProfileScreen } from '../screens/TeacherProfileScreen';
+import { WaitlistScreen } from '../screens/WaitlistScreen';
+import { WriteReviewScreen } from '../screens/WriteReviewScreen';
 import { getLinkAction, type PendingLink } from './deepLinks';
 import type { MainParamList } from './routeTypes';
 import { TabNavigator } from './TabNavigator';
@@ -51,6 +54,9 @@ export function MainNavigator({ pendingLink }: { pendingLink: PendingLink }): Re
             <Stack.Screen name="DuplicateClass" component={DuplicateClassScreen} />
             <Stack.Screen name="ExtendSeries" component={ExtendSeriesScreen} />
             <Stack.Screen name="Enrollments" component={EnrollmentsScreen} />
+            <Stack.Screen name="Waitlist" component={WaitlistScreen} />
+            <Stack.Screen name="Reviews" component={ReviewsScreen} />
+            <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
             <Stack.Screen name="Announcement" component={AnnouncementScreen} />
             <Stack.Screen name="Earnings" component={EarningsScreen} />
             <Stack.Screen name="Conversation" component={ConversationScreen} />

@@ -32,6 +32,9 @@ export type MainParamList = {
   DuplicateClass: { classId: string };
   ExtendSeries: { classId: string };
   Enrollments: { classId: string };
+  Waitlist: { classId: string };
+  Reviews: { teacherId: string };
+  WriteReview: { bookingId: string };
   Announcement: { classId: string };
   Earnings: undefined;
   Conversation: { conversationId: string };

@@ -16,6 +16,7 @@ import { StickyFooter } from '../components/common/StickyFooter';
 import { CancelClassSheet } from '../components/enrollments/CancelClassSheet';
 import { EnrollmentRow } from '../components/enrollments/EnrollmentRow';
 import { EnrollmentSummaryCard } from '../components/enrollments/EnrollmentSummaryCard';
+import { WaitlistLinkCard } from '../components/waitlist/WaitlistLinkCard';
 import { usePagedItems } from '../hooks/usePagedItems';
 import type { MainScreenProps } from '../navigation/routeTypes';
 import { useGetClassQuery } from '../services/api/generatedApi';
@@ -42,9 +43,11 @@ export function EnrollmentsScreen({
       />
     );
 
+  const totals = query.currentData?.pages[0]?.totals;
   const header = (
     <Column gap="lg" style={styles.header}>
-      <EnrollmentSummaryCard yogaClass={yogaClass} totals={query.currentData?.pages[0]?.totals} />
+      <EnrollmentSummaryCard yogaClass={yogaClass} totals={totals} />
+      <WaitlistLinkCard classId={classId} waitlistCount={totals?.waitlistCount} />
       {yogaClass.status === 'cancelled' && (
         <Notice
           tone="danger"

@@ -82,6 +82,13 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           <NotificationsLinkRow />
           {user.isTeacher && (
             <ListRow
+              icon="star-outline"
+              title="Reviews"
+              onPress={() => navigation.navigate('Reviews', { teacherId: user.id })}
+            />
+          )}
+          {user.isTeacher && (
+            <ListRow
               icon="wallet-outline"
               title="Payout methods"
               onPress={() => navigation.navigate('Payouts')}

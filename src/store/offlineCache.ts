@@ -17,6 +17,8 @@ const MAX_ENTRY_COUNT_BY_ENDPOINT = {
   getMyClassCounts: 1,
   listCategories: 1,
   listMyBookingPages: 2,
+  listMyWaitlistPages: 1,
+  getPracticeSummary: 1,
   listMyClassPages: 3,
   listClassPages: 6,
   getClass: 40,

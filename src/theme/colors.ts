@@ -37,6 +37,7 @@ export const lightColors = {
   headerTrack: '#00000033',
   headerSelection: '#FFFFFF',
   onHeaderSelection: '#006B5E',
+  star: '#C77D0A',
   switchThumb: '#FFFFFF',
   userPosition: '#2F7BF5',
   scrim: '#0815138C',
@@ -83,4 +84,5 @@ export const darkColors: Record<ColorName, string> = {
   headerEnd: '#1A3120',
   headerSelection: '#4CC7B3',
   onHeaderSelection: '#04221E',
+  star: '#F5C369',
 };

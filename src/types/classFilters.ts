@@ -19,6 +19,9 @@ export interface ClassFilters {
   dates: DateRange;
   price: PriceRange | null;
   radiusKm: number | null;
+  /** Only teachers whom the user follows. */
+  following: boolean;
 }
 
-export type FilterName = keyof ClassFilters;
+/** A filter that the filter sheet edits. */
+export type FilterName = Exclude<keyof ClassFilters, 'following'>;

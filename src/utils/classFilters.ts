@@ -10,6 +10,7 @@ export const EMPTY_FILTERS: ClassFilters = {
   dates: { from: '', to: '' },
   price: null,
   radiusKm: null,
+  following: false,
 };
 
 /** The query parameters that the list and the map share. */
@@ -20,7 +21,10 @@ export function isSameDateRange(first: DateRange, second: DateRange): boolean {
 }
 
 /** The online format disables the radius without forgetting it. */
-export function getActiveRadiusKm({ format, radiusKm }: ClassFilters): number | null {
+export function getActiveRadiusKm({
+  format,
+  radiusKm,
+}: Pick<ClassFilters, 'format' | 'radiusKm'>): number | null {
   return format === 'online' ? null : radiusKm;
 }
 
@@ -34,7 +38,7 @@ function getDayStart(date: string): string | undefined {
 }
 
 export function convertToFilterArgs(
-  { categories, format, level, dates, price }: ClassFilters,
+  { categories, format, level, dates, price, following }: ClassFilters,
   searchText: string,
 ): FilterArgs {
   return {
@@ -42,6 +46,7 @@ export function convertToFilterArgs(
     categoryIds: categories.map(({ id }) => id),
     format: format ?? undefined,
     level: level ?? undefined,
+    following: following || undefined,
     startsAfter: dates.from ? getDayStart(dates.from) : undefined,
     startsBefore: dates.to ? getDayStart(addCalendarDays(dates.to, 1)) : undefined,
     currency: price?.currency,

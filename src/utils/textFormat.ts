@@ -10,6 +10,15 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** A count and its unit, for a StatisticsRow. */
+export function createStatistic(
+  count: number,
+  singular: string,
+  plural: string,
+): { value: string; label: string } {
+  return { value: formatNumber(count), label: count === 1 ? singular : plural };
+}
+
 /** Joins the parts that are present: "In person · €18". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

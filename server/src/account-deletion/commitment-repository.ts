@@ -6,22 +6,28 @@ import {
   type Transaction,
 } from '../database/queries.js';
 
-/** Locks the published classes that the user teaches or has booked, in one order. */
-export async function lockAffectedClasses(transaction: Transaction, userId: string): Promise<void> {
-  await executeStatement(
+/** Locks the published classes that the user teaches, has booked or waits for, in one order. */
+export async function lockAffectedClasses(
+  transaction: Transaction,
+  userId: string,
+): Promise<string[]> {
+  const classes = await queryRows<{ id: string }>(
     transaction,
-    `SELECT
+    `SELECT id
      FROM classes
      WHERE status = 'published'
        AND id IN (
          SELECT id FROM classes WHERE teacher_id = $1 AND status = 'published'
          UNION ALL
          SELECT class_id FROM bookings WHERE student_id = $1 AND status <> 'cancelled'
+         UNION ALL
+         SELECT class_id FROM waitlist_entries WHERE student_id = $1
        )
      ORDER BY id
      FOR NO KEY UPDATE`,
     [userId],
   );
+  return classes.map(({ id }) => id);
 }
 
 export function listUpcomingBookings(

@@ -4,10 +4,10 @@ import type { Transaction } from '../database/queries.js';
 import { lockUser } from '../users/user-repository.js';
 import { listUpcomingClasses, lockAffectedClasses } from './commitment-repository.js';
 
-/** A user's row is locked before their classes, as in a class edit. */
-export async function lockCommitments(transaction: Transaction, userId: string): Promise<void> {
+/** A user's row is locked before their classes, as in a class edit. Returns the classes' ids. */
+export async function lockCommitments(transaction: Transaction, userId: string): Promise<string[]> {
   await lockUser(transaction, userId);
-  await lockAffectedClasses(transaction, userId);
+  return lockAffectedClasses(transaction, userId);
 }
 
 export async function cancelUpcomingClasses(

@@ -8,6 +8,7 @@ import type { AppContext } from '../context.js';
 import { runInTransaction, type Transaction } from '../database/queries.js';
 import { enqueueJob } from '../jobs/job.js';
 import { getUserRoom } from '../realtime/rooms.js';
+import { removeFromWaitlists } from '../waitlist/waitlist-service.js';
 import {
   deleteUnbookedClasses,
   listUpcomingBookings,
@@ -49,7 +50,8 @@ async function cancelCommitments(
   userId: string,
   now: Date,
 ): Promise<void> {
-  await lockCommitments(transaction, userId);
+  const classIds = await lockCommitments(transaction, userId);
+  await removeFromWaitlists(transaction, userId, classIds);
 
   const bookings = await listUpcomingBookings(transaction, userId, now);
   const timelyBookings = bookings.filter((booking) => !isPastCutoff(booking, now));

@@ -20,6 +20,7 @@ const ERASURE_STATEMENTS = [
    ORDER BY teacher_id
    FOR NO KEY UPDATE`,
   'DELETE FROM reviews WHERE $1 IN (student_id, teacher_id)',
+  'DELETE FROM follows WHERE $1 IN (follower_id, teacher_id)',
   'DELETE FROM blocks WHERE $1 IN (blocker_id, blocked_id)',
   'DELETE FROM reports WHERE author_id = $1',
   "UPDATE reports SET reporter_id = NULL, details = '' WHERE reporter_id = $1",

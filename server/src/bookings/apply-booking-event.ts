@@ -1,3 +1,4 @@
+import { updateSeatOffers } from '../classes/seat-offer-service.js';
 import type { Transaction } from '../database/queries.js';
 import { enqueueJobs } from '../jobs/job.js';
 import { createNotifications } from '../notifications/create-notifications.js';
@@ -39,6 +40,10 @@ export async function applyEventToBookings(
     .map(({ after }) => after);
   await saveBookingStates(transaction, updatedBookings);
   await releaseSeats(transaction, newlyCancelledBookings);
+  await updateSeatOffers(
+    transaction,
+    newlyCancelledBookings.map(({ classId }) => classId),
+  );
   const notifications = transitions.flatMap(listTransitionNotifications);
   await createNotifications(transaction, mergeClassCancellations(notifications));
   await enqueueJobs(transaction, reconcilePaymentJob, transitions.flatMap(listReconciliations));

@@ -109,6 +109,7 @@ export type Enrollment = z.output<typeof enrollmentSchema>;
 const enrollmentTotalsSchema = z
   .object({
     enrolledCount: z.int(),
+    waitlistCount: z.int(),
     receivedMinor: z.int(),
     stillToPayMinor: z.int(),
   })

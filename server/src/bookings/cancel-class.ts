@@ -4,6 +4,7 @@ import { formatClassTime } from '../classes/class-emails.js';
 import { saveClassCancellation, type ClassRow } from '../classes/class-repository.js';
 import type { ClassDetail } from '../classes/class-schemas.js';
 import { groupByStudent } from '../classes/group-by-student.js';
+import { updateSeatOffers } from '../classes/seat-offer-service.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Transaction } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
@@ -63,6 +64,7 @@ export async function cancelLockedClasses(
   const bookings = [];
   for (const { id } of classes) {
     await saveClassCancellation(transaction, id, reason, now);
+    await updateSeatOffers(transaction, [id]);
     bookings.push(...(await listClassBookings(transaction, id)));
   }
   const event = { type: 'cancelled', cause: 'class_cancelled', reason } as const;

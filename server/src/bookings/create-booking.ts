@@ -86,5 +86,6 @@ export async function createBooking(
     if (await hasBlockBetween(context.pool, userId, teacherId)) throw createBlockError(teacherId);
     return createBooking(context, userId, classId, input);
   }
-  return buildBooking(booking, { ...yogaClass, enrolledCount: seat.enrolledCount }, now);
+  const { enrolledCount, freeSeatCount } = seat;
+  return buildBooking(booking, { ...yogaClass, enrolledCount, freeSeatCount }, now);
 }

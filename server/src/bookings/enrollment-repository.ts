@@ -76,6 +76,7 @@ export function getEnrollmentTotals(
     database,
     `SELECT
        count(*) FILTER (WHERE status <> 'cancelled') AS "enrolledCount",
+       (SELECT count(*) FROM waitlist_entries WHERE class_id = $1) AS "waitlistCount",
        coalesce(
          sum(amount_minor - refunded_amount_minor) FILTER (WHERE payment_status = 'paid'), 0
        )::bigint AS "receivedMinor",

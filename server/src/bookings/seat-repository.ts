@@ -18,6 +18,7 @@ export function isDuplicateBookingError(error: unknown): boolean {
 /**
  * Takes a seat and stores `booking` with its expiry job or the teacher's notification. Returns null
  * when the class is full, has changed since `booking.classRevision`, or a block forbids the booking.
+ * It consumes the student's waitlist offer, if there is one.
  *
  * It is one statement, instead of a transaction around `createNotifications` and `enqueueJob`, so
  * that the class row is never locked while the database waits for this process.
@@ -25,15 +26,20 @@ export function isDuplicateBookingError(error: unknown): boolean {
 export function reserveSeat(
   database: Database,
   booking: BookingRow,
-): Promise<{ enrolledCount: number } | null> {
+): Promise<{ enrolledCount: number; freeSeatCount: number } | null> {
   return queryOptionalRow(
     database,
     `WITH seat AS (
        UPDATE classes
-       SET enrolled_count = enrolled_count + 1
-       WHERE id = $1 AND revision = $2 AND status = 'published' AND enrolled_count < capacity
+       SET enrolled_count = enrolled_count + 1,
+           offered_student_ids = array_remove(offered_student_ids, $4)
+       WHERE id = $1 AND revision = $2 AND status = 'published'
+         AND (enrolled_count + offered_count < capacity OR $4 = ANY(offered_student_ids))
          AND NOT ${buildBlockExistsSql('$4::uuid', 'teacher_id')}
-       RETURNING enrolled_count, teacher_id
+       RETURNING enrolled_count, capacity - enrolled_count - offered_count AS free_count, teacher_id
+     ),
+     waitlist_entry AS (
+       DELETE FROM waitlist_entries USING seat WHERE class_id = $1 AND student_id = $4
      ),
      booking AS (
        INSERT INTO bookings (
@@ -60,7 +66,10 @@ export function reserveSeat(
        WHERE status = 'pending_payment'
      )
      -- A SELECT in WITH runs only if its result is read.
-     SELECT enrolled_count AS "enrolledCount", (SELECT count(add_job) FROM job) AS "jobCount"
+     SELECT
+       enrolled_count AS "enrolledCount",
+       free_count AS "freeSeatCount",
+       (SELECT count(add_job) FROM job) AS "jobCount"
      FROM seat`,
     [
       booking.classId,

@@ -13,8 +13,9 @@ import {
   hasBookings,
 } from './class-booking-repository.js';
 import { listAvailablePaymentMethods } from './class-payment-methods.js';
-import { findBookingRefusal } from './class-rules.js';
+import { findBookingRefusal, getFreeSeatCount } from './class-rules.js';
 import { classDetailSchema, type ClassDetail } from './class-schemas.js';
+import { findWaitlistStatus } from './seat-offer-repository.js';
 
 export async function getClassDetail(
   { pool, paymentProviders }: AppContext,
@@ -37,10 +38,14 @@ export async function getClassDetail(
     ? 'blocked'
     : findBookingRefusal(yogaClass, userId, paymentProviders, now);
   const bookingRefusal = booking ? 'already_booked' : newBookingRefusal;
+  const mayBeWaiting =
+    yogaClass.startsAt > now &&
+    (yogaClass.freeSeatCount === 0 || yogaClass.offeredStudentIds.includes(userId));
 
   // Parsing drops the fields of the row that the response does not declare.
   return classDetailSchema.parse({
     ...yogaClass,
+    freeSeatCount: getFreeSeatCount(yogaClass, userId),
     meetingUrl: isOwnClass || isConfirmedStatus(booking?.status) ? yogaClass.meetingUrl : null,
     availablePaymentMethods,
     defaultPaymentMethod: availableLastMethod ?? availablePaymentMethods[0] ?? null,
@@ -52,5 +57,6 @@ export async function getClassDetail(
     canBook: bookingRefusal === null,
     bookingRefusal,
     myBooking: booking && buildBookingSummary(booking, yogaClass.startsAt, now),
+    myWaitlistStatus: mayBeWaiting ? await findWaitlistStatus(pool, classId, userId) : null,
   } satisfies ClassDetail);
 }

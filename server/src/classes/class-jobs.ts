@@ -25,6 +25,17 @@ export const sendRemindersJob: Job<Reminder> = {
   payloadSchema: z.object({ classId: idSchema, startsAt: z.iso.datetime(), leadHours: z.int() }),
 };
 
+/** `classId` is the first of `classCount` classes that were published together. */
+export interface Publication {
+  classId: string;
+  classCount: number;
+}
+
+export const notifyFollowersJob: Job<Publication> = {
+  name: 'notifyFollowers',
+  payloadSchema: z.object({ classId: idSchema, classCount: z.int() }),
+};
+
 /** The jobs are keyed per class, so scheduling them again moves them. */
 export async function scheduleClassJobs(
   transaction: Transaction,

@@ -18,6 +18,8 @@ export interface StoredClassFields extends ClassFields {
 export interface ClassRow extends ClassSummary, StoredClassFields {
   seriesId: string | null;
   cancelReason: string | null;
+  /** The students for whom the waitlist reserves a seat. */
+  offeredStudentIds: string[];
   revision: number;
   updatedAt: Date;
   teacherYearsExperience: number;
@@ -83,6 +85,7 @@ export function findClass(database: Database, classId: string): Promise<ClassRow
        classes.place_id AS "placeId",
        classes.meeting_url AS "meetingUrl",
        classes.cancel_reason AS "cancelReason",
+       classes.offered_student_ids AS "offeredStudentIds",
        classes.revision,
        classes.updated_at AS "updatedAt",
        teacher_profiles.years_experience AS "teacherYearsExperience",

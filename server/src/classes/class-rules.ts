@@ -44,6 +44,14 @@ export function findBookedClassErrors(before: ClassRow, after: ClassRow, now: Da
   return fieldErrors;
 }
 
+/** An offered seat is free only for its holder. */
+export function getFreeSeatCount(
+  { freeSeatCount, offeredStudentIds }: ClassRow,
+  userId: string,
+): number {
+  return offeredStudentIds.includes(userId) ? freeSeatCount + 1 : freeSeatCount;
+}
+
 /** Returns why a user with no active booking cannot book the class, or null when they can. */
 export function findBookingRefusal(
   yogaClass: ClassRow,
@@ -55,6 +63,6 @@ export function findBookingRefusal(
   if (closedCause) return closedCause;
   if (yogaClass.teacherId === userId) return 'own_class';
   if (yogaClass.startsAt <= now) return 'class_started';
-  if (yogaClass.enrolledCount >= yogaClass.capacity) return 'class_full';
+  if (getFreeSeatCount(yogaClass, userId) === 0) return 'class_full';
   return findPaymentError(yogaClass, providers) ? 'payment_method_unavailable' : null;
 }

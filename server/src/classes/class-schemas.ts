@@ -13,6 +13,7 @@ import { PAYMENT_METHODS, paymentMethodSchema } from '../money/payment-methods.j
 import { parseWebUrl } from '../text/parse-web-url.js';
 import { bookingSummarySchema } from './booking-summary.js';
 import { classFormatSchema, classSummarySchema } from './class-summary.js';
+import { waitlistStatusSchema } from './waitlist-status.js';
 
 const MIN_DURATION_MINUTES = 15;
 const MAX_DURATION_MINUTES = 20_160;
@@ -133,6 +134,7 @@ export const classDetailSchema = classSummarySchema
     canBook: z.boolean(),
     bookingRefusal: bookingRefusalSchema.nullable().describe('Null when canBook is true'),
     myBooking: bookingSummarySchema.nullable().describe("The caller's active booking"),
+    myWaitlistStatus: waitlistStatusSchema.nullable(),
     revision: z.int(),
     updatedAt: timestampSchema,
   })

@@ -3,6 +3,7 @@ import type { AppContext } from '../context.js';
 import { runInTransaction, type Transaction } from '../database/queries.js';
 import { ApiError, createValidationError } from '../http/api-error.js';
 import type { FieldErrors } from '../http/error-codes.js';
+import { enqueueJob } from '../jobs/job.js';
 import type { PaymentProviders } from '../payments/payment-provider.js';
 import { getUser, lockUser } from '../users/user-repository.js';
 import type { User } from '../users/user-schemas.js';
@@ -11,7 +12,7 @@ import { hasBookings } from './class-booking-repository.js';
 import { notifyClassChanges, type ClassEdit } from './class-change-notifications.js';
 import { getClassDetail } from './class-detail-service.js';
 import { resolveClassFields } from './class-fields.js';
-import { scheduleClassJobs } from './class-jobs.js';
+import { notifyFollowersJob, scheduleClassJobs } from './class-jobs.js';
 import {
   deleteClass,
   insertDraft,
@@ -22,6 +23,8 @@ import {
 } from './class-repository.js';
 import { findBookedClassErrors, findPublishingErrors } from './class-rules.js';
 import type { ClassDetail, ClassFields, NewClass } from './class-schemas.js';
+import { releaseExcessOffers } from './seat-offer-repository.js';
+import { updateSeatOffers } from './seat-offer-service.js';
 
 function assertNoFieldErrors(fieldErrors: FieldErrors): void {
   if (Object.keys(fieldErrors).length > 0) throw createValidationError(fieldErrors);
@@ -61,7 +64,10 @@ export async function editLockedClass(
     });
     await scheduleClassJobs(transaction, after, now);
   }
+  if (after.capacity < before.capacity)
+    await releaseExcessOffers(transaction, after.id, after.capacity);
   await saveClassFields(transaction, after, now);
+  await updateSeatOffers(transaction, [after.id]);
   return { before, after };
 }
 
@@ -97,6 +103,10 @@ export async function publishDrafts(
     await saveClassStatus(transaction, draft.id, 'published', now);
     await scheduleClassJobs(transaction, draft, now);
   }
+  const [firstDraft] = drafts;
+  if (!firstDraft) return;
+  const publication = { classId: firstDraft.id, classCount: drafts.length };
+  await enqueueJob(transaction, notifyFollowersJob, publication);
 }
 
 /** Publishing a published class changes nothing, so a client can repeat the request. */

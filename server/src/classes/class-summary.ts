@@ -24,6 +24,11 @@ export const classSummarySchema = z
     durationMin: z.int(),
     capacity: z.int(),
     enrolledCount: z.int(),
+    freeSeatCount: z
+      .int()
+      .describe(
+        'Seats that are neither booked nor offered. Class lists and details add a seat that is offered to the caller',
+      ),
     priceMinor: z.int(),
     currency: z.string(),
     address: z.string().nullable(),
@@ -37,29 +42,39 @@ export type ClassSummary = z.output<typeof classSummarySchema>;
 
 export const classPageSchema = createPageSchema('ClassPage', classSummarySchema);
 
-/** The select list of a ClassSummary. The query needs `classes` and CLASS_SUMMARY_JOINS. */
-export const CLASS_SUMMARY_COLUMNS = `
-  classes.id,
-  classes.teacher_id AS "teacherId",
-  ${buildUserSummarySql('teachers')} AS teacher,
-  ${buildTeacherRatingSql('classes.teacher_id')} AS "teacherRating",
-  classes.title,
-  classes.category_id AS "categoryId",
-  categories.name AS "categoryName",
-  '/photos/' || classes.cover_photo_id AS "coverPhotoUrl",
-  classes.format,
-  classes.starts_at AS "startsAt",
-  classes.time_zone AS "timeZone",
-  classes.duration_min AS "durationMin",
-  classes.capacity,
-  classes.enrolled_count AS "enrolledCount",
-  classes.price_minor AS "priceMinor",
-  classes.currency,
-  classes.address,
-  classes.city,
-  classes.lat,
-  classes.lng,
-  classes.status`;
+/**
+ * Returns the select list of a ClassSummary, as the user with the id `viewerIdSql` sees it.
+ * The query needs `classes` and CLASS_SUMMARY_JOINS.
+ */
+export function buildClassSummaryColumns(viewerIdSql: string): string {
+  return `
+    classes.id,
+    classes.teacher_id AS "teacherId",
+    ${buildUserSummarySql('teachers')} AS teacher,
+    ${buildTeacherRatingSql('classes.teacher_id')} AS "teacherRating",
+    classes.title,
+    classes.category_id AS "categoryId",
+    categories.name AS "categoryName",
+    '/photos/' || classes.cover_photo_id AS "coverPhotoUrl",
+    classes.format,
+    classes.starts_at AS "startsAt",
+    classes.time_zone AS "timeZone",
+    classes.duration_min AS "durationMin",
+    classes.capacity,
+    classes.enrolled_count AS "enrolledCount",
+    classes.capacity - classes.enrolled_count
+      - cardinality(array_remove(classes.offered_student_ids, ${viewerIdSql})) AS "freeSeatCount",
+    classes.price_minor AS "priceMinor",
+    classes.currency,
+    classes.address,
+    classes.city,
+    classes.lat,
+    classes.lng,
+    classes.status`;
+}
+
+/** For a viewer who holds no waitlist offer. */
+export const CLASS_SUMMARY_COLUMNS = buildClassSummaryColumns('NULL');
 
 export const CLASS_SUMMARY_JOINS = `
   JOIN users AS teachers ON teachers.id = classes.teacher_id

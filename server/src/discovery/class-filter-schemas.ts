@@ -26,6 +26,9 @@ export const classFiltersSchema = z
       .describe('Repeated or comma-separated'),
     format: classFormatSchema,
     level: classLevelSchema.describe('Classes for all_levels match every level'),
+    following: z
+      .stringbool()
+      .meta({ type: 'boolean', description: 'Only teachers whom the caller follows' }),
     startsAfter: timestampInputSchema.describe('Inclusive'),
     startsBefore: timestampInputSchema.describe('Exclusive'),
     currency: currencySchema.describe('Free classes match any currency when minPriceMinor is 0'),

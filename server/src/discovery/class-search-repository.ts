@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import {
-  CLASS_SUMMARY_COLUMNS,
+  buildClassSummaryColumns,
   CLASS_SUMMARY_JOINS,
   type ClassSummary,
 } from '../classes/class-summary.js';
@@ -69,8 +69,9 @@ function querySummaries(
   matchesQuery: Sql,
 ): Promise<ClassSummary[]> {
   const { text, values } = sql`
-    SELECT ${raw(CLASS_SUMMARY_COLUMNS)}
+    SELECT ${raw(buildClassSummaryColumns('viewer.id'))}
     FROM (${matchesQuery}) AS matches
+    CROSS JOIN (SELECT ${search.viewerId}::uuid AS id) AS viewer
     JOIN classes ON classes.id = matches.class_id ${raw(CLASS_SUMMARY_JOINS)}
     ORDER BY matches.starts_at, matches.class_id`;
   // Which index suits a filter depends on how common its value is.

@@ -4,6 +4,17 @@ import { createPage, type Page } from '../http/pagination.js';
 import type { ClassListQuery } from './class-filter-schemas.js';
 import { listSoonestClasses, listSoonestClassesInRadius } from './class-search-repository.js';
 import type { ClassSearch } from './search-conditions.js';
+import { listFollowedTeacherIds } from './teacher-repository.js';
+
+export async function createClassSearch(
+  database: Database,
+  query: Omit<ClassSearch, 'now'>,
+): Promise<ClassSearch> {
+  const followedTeacherIds = query.following
+    ? await listFollowedTeacherIds(database, query.viewerId)
+    : undefined;
+  return { ...query, followedTeacherIds, now: new Date() };
+}
 
 /** Lists the published classes that have not started, the soonest first. */
 export async function searchClasses(
@@ -11,7 +22,7 @@ export async function searchClasses(
   query: ClassListQuery & Omit<ClassSearch, 'now'>,
 ): Promise<Page<ClassSummary>> {
   const { lat, lng, radiusKm, format, limit } = query;
-  const search = { ...query, now: new Date() };
+  const search = await createClassSearch(database, query);
   const hasRadius = radiusKm !== undefined && lat !== undefined && lng !== undefined;
   const summaries =
     hasRadius && format !== 'online'

@@ -18,7 +18,8 @@ export const discoveryRoutes = [
     tags: ['Classes'],
     query: classListQuerySchema,
     response: classPageSchema,
-    handle: ({ context, query }) => searchClasses(context.pool, query),
+    handle: ({ context, userId, query }) =>
+      searchClasses(context.pool, { ...query, viewerId: userId }),
   }),
   defineRoute({
     method: 'get',
@@ -28,7 +29,7 @@ export const discoveryRoutes = [
     tags: ['Classes'],
     query: mapQuerySchema,
     response: mapMarkersSchema,
-    handle: ({ context, query }) => getMapMarkers(context.pool, query),
+    handle: ({ context, userId, query }) => getMapMarkers(context.pool, userId, query),
   }),
   defineRoute({
     method: 'get',
@@ -38,7 +39,8 @@ export const discoveryRoutes = [
     tags: ['Classes'],
     query: mapClassesQuerySchema,
     response: classPageSchema,
-    handle: ({ context, query }) => searchClasses(context.pool, { ...query, bounds: query }),
+    handle: ({ context, userId, query }) =>
+      searchClasses(context.pool, { ...query, bounds: query, viewerId: userId }),
   }),
   defineRoute({
     method: 'get',
@@ -48,8 +50,8 @@ export const discoveryRoutes = [
     tags: ['Teachers', 'Classes'],
     params: teacherParamsSchema,
     response: teacherSchema,
-    async handle({ context, params: { teacherId } }) {
-      const teacher = await findTeacher(context.pool, teacherId, new Date());
+    async handle({ context, userId, params: { teacherId } }) {
+      const teacher = await findTeacher(context.pool, teacherId, new Date(), userId);
       if (!teacher) throw new ApiError('not_found', `No teacher has teacherId ${teacherId}`);
       return teacher;
     },
@@ -63,6 +65,7 @@ export const discoveryRoutes = [
     params: teacherParamsSchema,
     query: pageQuerySchema,
     response: classPageSchema,
-    handle: ({ context, params, query }) => searchClasses(context.pool, { ...params, ...query }),
+    handle: ({ context, userId, params, query }) =>
+      searchClasses(context.pool, { ...params, ...query, viewerId: userId }),
   }),
 ];

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import { runInTransaction, type Database } from '../database/queries.js';
+import { createClassSearch } from './class-search-service.js';
 import {
   listCellsOfAllMatches,
   listCellsOfSoonestMatches,
@@ -55,10 +56,14 @@ function convertCellsToMarkers(cells: MapPin[]): Omit<MapMarkers, 'isPartial'> {
   };
 }
 
-export async function getMapMarkers(database: Database, query: MapQuery): Promise<MapMarkers> {
+export async function getMapMarkers(
+  database: Database,
+  viewerId: string,
+  query: MapQuery,
+): Promise<MapMarkers> {
   if (query.format === 'online') return { pins: [], clusters: [], totalCount: 0, isPartial: false };
 
-  const filters = { ...query, now: new Date() };
+  const filters = await createClassSearch(database, { ...query, viewerId });
   const search = { ...filters, bounds: query };
   const markerDegrees = getMarkerDegrees(query);
   const zoomLevel = Math.floor(Math.log2(360 / markerDegrees));

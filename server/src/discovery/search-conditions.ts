@@ -8,7 +8,11 @@ import type { Bounds } from './map-schemas.js';
 export interface ClassSearch extends ClassFilters {
   now: Date;
   cursor?: PageQuery['cursor'];
+  /** Absent on a public page. */
+  viewerId?: string;
   teacherId?: string;
+  /** Set when `following` is true. Given the ids, PostgreSQL can estimate how many classes match. */
+  followedTeacherIds?: string[];
   bounds?: Bounds;
 }
 
@@ -61,6 +65,8 @@ export function listAttributeConditions(search: ClassSearch): Sql[] {
   if (currency) conditions.push(buildPriceCondition(search));
   if (maxPriceMinor !== undefined) conditions.push(sql`price_minor <= ${maxPriceMinor}`);
   if (teacherId) conditions.push(sql`teacher_id = ${teacherId}`);
+  if (search.followedTeacherIds)
+    conditions.push(sql`teacher_id = ANY(${search.followedTeacherIds})`);
   if (bounds) conditions.push(buildBoundsCondition(bounds));
   if (terms.length > 0) conditions.push(buildTextCondition(terms));
   return conditions;

@@ -1,4 +1,4 @@
-import { queryOptionalRow, type Database } from '../database/queries.js';
+import { queryOptionalRow, queryRows, type Database } from '../database/queries.js';
 import { buildTeacherRatingSql } from '../users/teacher-rating.js';
 import type { Teacher } from './teacher-schemas.js';
 
@@ -7,6 +7,7 @@ export function findTeacher(
   database: Database,
   teacherId: string,
   now: Date,
+  viewerId?: string,
 ): Promise<Teacher | null> {
   return queryOptionalRow(
     database,
@@ -20,6 +21,7 @@ export function findTeacher(
        teacher_profiles.styles,
        teacher_profiles.years_experience AS "yearsExperience",
        ${buildTeacherRatingSql('users.id')} AS rating,
+       EXISTS (SELECT FROM follows WHERE follower_id = $3 AND teacher_id = $1) AS "isFollowed",
        (
          SELECT count(*) FROM class_search WHERE teacher_id = $1 AND starts_at > $2
        ) AS "upcomingClassCount",
@@ -46,6 +48,18 @@ export function findTeacher(
          users.is_teacher
          OR EXISTS (SELECT FROM classes WHERE teacher_id = $1 AND status <> 'draft')
        )`,
-    [teacherId, now],
+    [teacherId, now, viewerId],
   );
+}
+
+export async function listFollowedTeacherIds(
+  database: Database,
+  followerId: string | undefined,
+): Promise<string[]> {
+  const teachers = await queryRows<{ id: string }>(
+    database,
+    'SELECT teacher_id AS id FROM follows WHERE follower_id = $1',
+    [followerId],
+  );
+  return teachers.map(({ id }) => id);
 }

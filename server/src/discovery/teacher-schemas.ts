@@ -14,6 +14,7 @@ export const teacherSchema = userSummarySchema
     styles: z.array(z.string()),
     yearsExperience: z.int(),
     rating: teacherRatingSchema.nullable(),
+    isFollowed: z.boolean().describe('Whether the caller follows the teacher'),
     upcomingClassCount: z.int(),
     classesTaughtCount: z.int().describe('Completed classes'),
     studentsServedCount: z.int().describe('Their distinct confirmed or attended students'),

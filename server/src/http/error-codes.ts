@@ -32,6 +32,7 @@ export const STATUS_BY_ERROR_CODE = {
   own_class: 403,
   class_started: 409,
   class_full: 409,
+  class_not_full: 409,
   already_booked: 409,
   price_changed: 409,
   payment_method_unavailable: 409,

@@ -11,7 +11,14 @@ type BookingEvent =
   | { type: 'class_changed'; details: Details<'changes'> & Partial<Details<'classCount'>> }
   | { type: 'reminder'; details: Details<'hoursBeforeStart'> };
 
+/** Its recipient has no booking of the class. */
+type ClassEvent =
+  | { type: 'waitlist_offer'; details: Details<'offerExpiresAt'> }
+  | { type: 'waitlist_changed'; details: Details<'waitlistChange'> }
+  | { type: 'class_published'; details: Details<'classCount'> };
+
 export type NewNotification =
+  | (ClassEvent & { userId: string; classId: string })
   | (BookingEvent & { userId: string; classId: string; bookingId: string })
   | { type: 'message'; userId: string; conversationId: string; messageId: string };
 
@@ -22,6 +29,9 @@ function getRefId(notification: NewNotification): string {
     case 'class_changed':
     case 'class_cancelled':
     case 'reminder':
+    case 'waitlist_offer':
+    case 'waitlist_changed':
+    case 'class_published':
       return notification.classId;
     default:
       return notification.bookingId;

@@ -17,6 +17,9 @@ const CATEGORY_BY_NOTIFICATION_TYPE: Record<NotificationType, keyof Notification
   refund_required: 'payments',
   message: 'messages',
   reminder: 'reminders',
+  waitlist_offer: 'bookings',
+  waitlist_changed: 'bookings',
+  class_published: 'newClasses',
 };
 
 async function deliverNotification(

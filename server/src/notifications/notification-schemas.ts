@@ -17,6 +17,9 @@ const notificationTypeSchema = z
     'refund_required',
     'message',
     'reminder',
+    'waitlist_offer',
+    'waitlist_changed',
+    'class_published',
   ])
   .meta({ id: 'NotificationType' });
 export type NotificationType = z.output<typeof notificationTypeSchema>;
@@ -26,8 +29,10 @@ const notificationDetailsSchema = z
   .object({
     cancellationCause: z.enum(['student', 'teacher', 'payment_expired', 'late_payment', 'refund']),
     changes: z.array(z.enum(['time', 'location', 'meeting_link', 'other'])),
-    classCount: z.int().describe("How many of the student's classes were changed or cancelled"),
+    classCount: z.int().describe('How many classes were published, changed or cancelled together'),
     hoursBeforeStart: z.int(),
+    offerExpiresAt: z.iso.datetime(),
+    waitlistChange: z.enum(['offer_expired', 'offer_withdrawn', 'class_cancelled']),
   })
   .partial();
 export type NotificationDetails = z.output<typeof notificationDetailsSchema>;
@@ -60,7 +65,7 @@ export const notificationSchema = z
     userId: idSchema,
     type: notificationTypeSchema,
     refId: idSchema.describe(
-      'The conversation for message; the class for class_changed, class_cancelled and reminder; otherwise the booking',
+      'The conversation for message; the class for reminder, class_* and waitlist_*; otherwise the booking',
     ),
     read: z.boolean(),
     createdAt: timestampSchema,
@@ -83,6 +88,7 @@ export const notificationSettingsSchema = z
     payments: z.boolean(),
     messages: z.boolean(),
     reminders: z.boolean(),
+    newClasses: z.boolean(),
   })
   .meta({ id: 'NotificationSettings' });
 export type NotificationSettings = z.output<typeof notificationSettingsSchema>;

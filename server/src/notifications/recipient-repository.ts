@@ -12,7 +12,10 @@ const DEFAULT_SETTINGS: NotificationSettings = {
   payments: true,
   messages: true,
   reminders: true,
+  newClasses: true,
 };
+
+const SETTINGS_COLUMNS = 'bookings, payments, messages, reminders, new_classes AS "newClasses"';
 
 export async function getNotificationSettings(
   database: Database,
@@ -20,7 +23,7 @@ export async function getNotificationSettings(
 ): Promise<NotificationSettings> {
   const settings = await queryOptionalRow<NotificationSettings>(
     database,
-    'SELECT bookings, payments, messages, reminders FROM notification_settings WHERE user_id = $1',
+    `SELECT ${SETTINGS_COLUMNS} FROM notification_settings WHERE user_id = $1`,
     [userId],
   );
   return settings ?? DEFAULT_SETTINGS;
@@ -33,15 +36,28 @@ export function updateNotificationSettings(
 ): Promise<NotificationSettings> {
   return queryRow(
     database,
-    `INSERT INTO notification_settings AS settings (user_id, bookings, payments, messages, reminders)
-     VALUES ($1, COALESCE($2, true), COALESCE($3, true), COALESCE($4, true), COALESCE($5, true))
+    `INSERT INTO notification_settings AS settings (
+       user_id, bookings, payments, messages, reminders, new_classes
+     )
+     VALUES (
+       $1, COALESCE($2, true), COALESCE($3, true), COALESCE($4, true), COALESCE($5, true),
+       COALESCE($6, true)
+     )
      ON CONFLICT (user_id) DO UPDATE
      SET bookings = COALESCE($2, settings.bookings),
          payments = COALESCE($3, settings.payments),
          messages = COALESCE($4, settings.messages),
-         reminders = COALESCE($5, settings.reminders)
-     RETURNING bookings, payments, messages, reminders`,
-    [userId, changes.bookings, changes.payments, changes.messages, changes.reminders],
+         reminders = COALESCE($5, settings.reminders),
+         new_classes = COALESCE($6, settings.new_classes)
+     RETURNING ${SETTINGS_COLUMNS}`,
+    [
+      userId,
+      changes.bookings,
+      changes.payments,
+      changes.messages,
+      changes.reminders,
+      changes.newClasses,
+    ],
   );
 }
 

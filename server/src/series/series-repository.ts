@@ -1,5 +1,5 @@
 import {
-  CLASS_SUMMARY_COLUMNS,
+  buildClassSummaryColumns,
   CLASS_SUMMARY_JOINS,
   type ClassSummary,
 } from '../classes/class-summary.js';
@@ -101,13 +101,14 @@ export function listSeriesClasses(database: Database, seriesId: string): Promise
 
 export async function listUpcomingSeriesClasses(
   database: Database,
+  viewerId: string,
   seriesId: string,
   { cursor, limit }: PageQuery,
   now: Date,
 ): Promise<Page<ClassSummary>> {
   const rows = await queryRows<ClassSummary>(
     database,
-    `SELECT ${CLASS_SUMMARY_COLUMNS}
+    `SELECT ${buildClassSummaryColumns('$6')}
      FROM classes ${CLASS_SUMMARY_JOINS}
      WHERE classes.series_id = $1
        AND classes.status = 'published'
@@ -115,7 +116,7 @@ export async function listUpcomingSeriesClasses(
        AND ($3::timestamptz IS NULL OR (classes.starts_at, classes.id) > ($3, $4))
      ORDER BY classes.starts_at, classes.id
      LIMIT $5`,
-    [seriesId, now, cursor?.timestamp, cursor?.id, limit + 1],
+    [seriesId, now, cursor?.timestamp, cursor?.id, limit + 1, viewerId],
   );
   return createPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
 }

@@ -96,8 +96,8 @@ export const seriesRoutes = [
     params: seriesParamsSchema,
     query: pageQuerySchema,
     response: classPageSchema,
-    handle: ({ context, params, query }) =>
-      listUpcomingSeriesClasses(context.pool, params.seriesId, query, new Date()),
+    handle: ({ context, userId, params, query }) =>
+      listUpcomingSeriesClasses(context.pool, userId, params.seriesId, query, new Date()),
   }),
   defineRoute({
     method: 'get',

@@ -30,7 +30,7 @@ function renderStatusNotice(yogaClass: ClassRow): SafeHtml | null {
   if (cause === 'class_cancelled')
     return html`<p class="notice danger">This class was cancelled.</p>`;
   if (cause === 'class_ended') return html`<p class="notice warning">This class has ended.</p>`;
-  if (yogaClass.enrolledCount < yogaClass.capacity) return null;
+  if (yogaClass.freeSeatCount > 0) return null;
   return html`<p class="notice warning">This class is full.</p>`;
 }
 

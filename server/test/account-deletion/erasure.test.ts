@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { storeMessage } from '../../src/chat/message-service.js';
 import { updateUser } from '../../src/users/user-service.js';
 import { postReport } from '../moderation/moderation-factories.js';
+import { createReviewedClass } from '../reviews/review-factories.js';
 import { createTestBooking } from '../support/booking-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
 import {
@@ -125,6 +126,19 @@ describe('DELETE /me', () => {
 
     expect(await listTablesContaining([MARKER])).toEqual([]);
   });
+
+  it.each(['student', 'teacher'])(
+    "erases a review and its reply with the %s's account",
+    async (role) => {
+      const reviewedClass = await createReviewedClass({ text: MARKER });
+      const { teacher, review } = reviewedClass;
+      await teacher.api.put(`/reviews/${review.id}/reply`).send({ text: MARKER }).expect(200);
+
+      await reviewedClass[role].api.delete('/me').expect(204);
+
+      expect(await listTablesContaining([MARKER])).toEqual([]);
+    },
+  );
 
   it('ends the session', async () => {
     const student = await createTestStudent();

@@ -54,7 +54,12 @@ describe('GET /classes/{classId}/bookings', () => {
 
     const { totals } = await fetchPage({ limit: 1 });
 
-    expect(totals).toEqual({ enrolledCount: 2, receivedMinor: 1800, stillToPayMinor: 1800 });
+    expect(totals).toEqual({
+      enrolledCount: 2,
+      waitlistCount: 0,
+      receivedMinor: 1800,
+      stillToPayMinor: 1800,
+    });
   });
 
   it('returns the actions that each row allows', async () => {

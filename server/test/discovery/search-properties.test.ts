@@ -54,6 +54,7 @@ function createFiltersArbitrary(classes) {
     fc.record({ searchText: createTextArbitrary(SEARCH_WORDS, 2) }),
     fc.record({ categoryIds: fc.subarray(categoryIds, { minLength: 1 }) }),
     fc.record({ format: formatArbitrary }),
+    fc.record({ following: fc.boolean() }),
     fc.record({ level: levelArbitrary }),
     fc
       .record({ startsAfter: timeArbitrary, startsBefore: timeArbitrary }, { requiredKeys: [] })
@@ -75,6 +76,8 @@ async function insertRandomClasses() {
   const teachers = await Promise.all(
     TEACHER_NAMES.map((displayName) => createTestTeacher({ displayName })),
   );
+  const [viewer, ...followedTeachers] = teachers;
+  for (const { id } of followedTeachers) await viewer.api.put(`/teachers/${id}/follow`).expect(204);
   const classArbitrary = fc.record({
     teacherIndex: fc.nat(teachers.length - 1),
     point: pointArbitrary,
@@ -94,12 +97,13 @@ async function insertRandomClasses() {
       ...point,
       ...(await insertClassRow(teachers[teacherIndex], { ...fields, ...point })),
       teacherName: TEACHER_NAMES[teacherIndex],
+      isFollowed: teachers[teacherIndex] !== viewer,
     })),
   );
   classes.sort((first, second) =>
     first.startsAt + first.id < second.startsAt + second.id ? -1 : 1,
   );
-  return { classes, api: teachers[0].api };
+  return { classes, api: viewer.api };
 }
 
 /** Uses the spherical law of cosines, where the server uses the haversine formula. */
@@ -120,6 +124,7 @@ function matchesFilters(item, query) {
     item.startsAt > TEST_START_TIME.toISOString() &&
     terms.every((term) => text.includes(term)) &&
     (!query.categoryIds || query.categoryIds.includes(item.categoryId)) &&
+    (!query.following || item.isFollowed) &&
     (!query.format || item.format === query.format) &&
     (!query.level || item.level === query.level || item.level === 'all_levels') &&
     (!query.startsAfter || item.startsAt >= query.startsAfter) &&

@@ -34,6 +34,7 @@ describe('GET /teachers/{teacherId}', () => {
       displayName: 'Inés Ferrer',
       photoUrl: null,
       rating: null,
+      isFollowed: false,
       bio: 'Slow vinyasa by the sea.',
       homeCity: 'Barcelona, Spain',
       socialLinks: [{ platform: 'instagram', url: 'https://instagram.com/ines' }],

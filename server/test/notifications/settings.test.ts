@@ -16,7 +16,13 @@ describe('notification settings', () => {
 
     const { body } = await student.api.get('/me/notification-settings');
 
-    expect(body).toEqual({ bookings: true, payments: true, messages: true, reminders: true });
+    expect(body).toEqual({
+      bookings: true,
+      payments: true,
+      messages: true,
+      reminders: true,
+      newClasses: true,
+    });
   });
 
   it('keeps the categories that a change omits', async () => {
@@ -26,7 +32,13 @@ describe('notification settings', () => {
 
     const { body } = await student.api.get('/me/notification-settings');
 
-    expect(body).toEqual({ bookings: true, payments: true, messages: false, reminders: false });
+    expect(body).toEqual({
+      bookings: true,
+      payments: true,
+      messages: false,
+      reminders: false,
+      newClasses: true,
+    });
   });
 });
 

@@ -8,6 +8,7 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { getBookingNote } from './bookingNote';
 import { BookingStatusRow } from './BookingStatusRow';
+import { PastBookingActions } from './PastBookingActions';
 
 export const BookingListItem = memo(function BookingListItem({
   booking,
@@ -26,6 +27,7 @@ export const BookingListItem = memo(function BookingListItem({
       </Touchable>
       <Divider />
       <BookingStatusRow booking={booking} />
+      <PastBookingActions booking={booking} />
     </Card>
   );
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ClassDetail } from '../../services/api/generatedApi';
+import { formatCount } from '../../utils/textFormat';
 import { CapacityBar } from '../classes/CapacityBar';
 import { getSeatTag } from '../classes/seatTag';
 import { AppText } from '../common/AppText';
@@ -10,6 +11,7 @@ import { StatusTag } from '../common/StatusTag';
 
 export function CapacityCard({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
   const seatTag = getSeatTag(yogaClass);
+  const offeredSeatCount = yogaClass.capacity - yogaClass.enrolledCount - yogaClass.freeSeatCount;
   return (
     <Card>
       <Row gap="sm" justify="space-between" wrap>
@@ -22,6 +24,11 @@ export function CapacityCard({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
         {seatTag && <StatusTag {...seatTag} />}
       </Row>
       <CapacityBar yogaClass={yogaClass} height={8} />
+      {offeredSeatCount > 0 && (
+        <AppText variant="footnote" color="textSecondary">
+          {formatCount(offeredSeatCount, 'spot')} held for the waitlist
+        </AppText>
+      )}
     </Card>
   );
 }

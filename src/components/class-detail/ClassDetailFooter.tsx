@@ -15,6 +15,7 @@ import { LabelButton } from '../common/LabelButton';
 import { Column, Row } from '../common/Layout';
 import { StickyFooter } from '../common/StickyFooter';
 import { FinishPaymentButton } from '../payments/FinishPaymentButton';
+import { WaitlistPanel } from '../waitlist/WaitlistPanel';
 
 function PriceLabel({
   yogaClass: { priceMinor, currency },
@@ -109,6 +110,7 @@ export function ClassDetailFooter({ yogaClass }: { yogaClass: ClassDetail }): Re
           label={`You’re offline. ${yogaClass.canBook ? 'Connect to book.' : 'Showing saved details.'}`}
         />
       )}
+      <WaitlistPanel yogaClass={yogaClass} />
       {yogaClass.myBooking && yogaClass.myBooking.status !== 'pending_payment' ? (
         <BookedStatus yogaClass={yogaClass} booking={yogaClass.myBooking} />
       ) : (

@@ -12,10 +12,12 @@ import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { Touchable } from '../common/Touchable';
 import { UserAvatar } from '../common/UserAvatar';
+import { RatingLabel } from '../reviews/RatingLabel';
+import { describeRating } from '../reviews/reviewFormat';
 
 export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
   const navigation = useMainNavigation();
-  const { title, categoryName, format, teacher, teacherYearsExperience } = yogaClass;
+  const { title, categoryName, format, teacher, teacherRating, teacherYearsExperience } = yogaClass;
   return (
     <Column gap="sm">
       <Row gap="sm" wrap>
@@ -28,6 +30,7 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
       <Row gap="md">
         <Touchable
           aria-label={`View ${teacher.displayName}’s profile`}
+          accessibilityHint={teacherRating ? describeRating(teacherRating) : undefined}
           onPress={() => navigation.push('TeacherProfile', { teacherId: teacher.id })}
           style={styles.teacher}
         >
@@ -39,11 +42,14 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
               </AppText>
               <Icon name="chevron-forward" size={16} />
             </Row>
-            <AppText variant="footnote" color="textSecondary">
-              {teacherYearsExperience > 0
-                ? `Teaching for ${formatCount(teacherYearsExperience, 'year')}`
-                : 'Teacher'}
-            </AppText>
+            <Row wrap style={styles.details}>
+              <RatingLabel rating={teacherRating} />
+              <AppText variant="footnote" color="textSecondary">
+                {teacherYearsExperience > 0
+                  ? `Teaching for ${formatCount(teacherYearsExperience, 'year')}`
+                  : 'Teacher'}
+              </AppText>
+            </Row>
           </Column>
         </Touchable>
         <ChatButton otherMember={teacher} classId={yogaClass.id} />
@@ -53,5 +59,6 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  details: { columnGap: spacing.sm },
   teacher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -10,7 +10,7 @@ interface CapacityBarProps {
 }
 
 export function CapacityBar({
-  yogaClass: { enrolledCount, capacity },
+  yogaClass: { enrolledCount, capacity, freeSeatCount },
   height,
 }: CapacityBarProps): ReactElement {
   const styles = useStyles();
@@ -19,7 +19,7 @@ export function CapacityBar({
       <View
         style={[
           styles.fill,
-          enrolledCount === capacity && styles.full,
+          freeSeatCount === 0 && styles.full,
           { height, width: `${(100 * enrolledCount) / capacity}%` },
         ]}
       />

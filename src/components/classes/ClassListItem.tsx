@@ -11,6 +11,7 @@ import { IconLabel } from '../common/IconLabel';
 import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { Touchable } from '../common/Touchable';
+import { RatingLabel } from '../reviews/RatingLabel';
 import { ClassCover } from './ClassCover';
 import { APPEARANCE_BY_FORMAT } from './classFormats';
 import { formatClassLocation, getClassListText, type ClassListVariant } from './classListText';
@@ -51,9 +52,12 @@ export const ClassListItem = memo(function ClassListItem({
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
-            <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </AppText>
+            <Row wrap style={styles.subtitle}>
+              <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+              {variant !== 'teacher' && <RatingLabel rating={yogaClass.teacherRating} />}
+            </Row>
           </Column>
           <Row gap="sm" wrap>
             {format === 'online' ? (
@@ -86,5 +90,6 @@ export const ClassListItem = memo(function ClassListItem({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: spacing.md },
   cover: { width: 92, height: 92, borderRadius: radii.control },
+  subtitle: { columnGap: spacing.sm },
   price: { marginLeft: 'auto' },
 });

@@ -5,12 +5,7 @@ import type { StatusTagProps } from '../common/StatusTag';
 const LOW_SEAT_COUNT = 3;
 
 /** "Full" or "2 spots left". Null while there is plenty of room. */
-export function getSeatTag({
-  capacity,
-  enrolledCount,
-  status,
-}: ClassSummary): StatusTagProps | null {
-  const freeSeatCount = capacity - enrolledCount;
+export function getSeatTag({ freeSeatCount, status }: ClassSummary): StatusTagProps | null {
   if (status !== 'published' || freeSeatCount > LOW_SEAT_COUNT) return null;
   if (freeSeatCount === 0) return { label: 'Full', tone: 'muted' };
   return { label: `${formatCount(freeSeatCount, 'spot')} left`, tone: 'accent' };

@@ -10,6 +10,7 @@ import { ActiveFilterChips } from '../search/ActiveFilterChips';
 import { listActiveFilters } from '../search/activeFilters';
 import { listPeriodOptions } from '../search/dateOptions';
 import { FilterSheet } from '../search/FilterSheet';
+import { FollowingChip } from '../search/FollowingChip';
 import { ScrollRow } from '../search/ScrollRow';
 import { SearchField } from '../search/SearchField';
 
@@ -43,6 +44,7 @@ export function MapSearchControls(): ReactElement {
         {filters.format === null && (
           <ChoiceChip label="Retreats" onPress={() => changeFilters({ format: 'retreat' })} />
         )}
+        <FollowingChip />
       </ScrollRow>
       <FilterSheet
         filterNames={MAP_FILTER_NAMES}

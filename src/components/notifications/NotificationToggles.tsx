@@ -44,6 +44,12 @@ const TOGGLES: (ListRowContent & { category: Category })[] = [
     title: 'Reminders',
     description: '24 hours and 1 hour before',
   },
+  {
+    category: 'newClasses',
+    icon: 'heart-outline',
+    title: 'New classes',
+    description: 'From teachers you follow',
+  },
 ];
 
 export function NotificationToggles(): ReactElement {

@@ -10,6 +10,7 @@ import { formatInstant } from '../../utils/dateFormat';
 import { formatMinorAmount } from '../../utils/money';
 import { formatCount, getFirstName } from '../../utils/textFormat';
 import type { IconName } from '../common/Icon';
+import { describeClassNotification, formatDatedTitle } from './classNotificationText';
 
 interface NotificationContent {
   icon: IconName;
@@ -37,6 +38,9 @@ const APPEARANCE_BY_TYPE: Record<NotificationType, Omit<NotificationContent, 'te
   refund_required: { icon: 'cash-outline', tone: 'warning', title: 'Refund due' },
   message: { icon: 'chatbubble-outline', tone: 'brand', title: 'New message' },
   reminder: { icon: 'time-outline', tone: 'warning', title: 'Class reminder' },
+  waitlist_offer: { icon: 'timer-outline', tone: 'accent', title: 'A spot opened up' },
+  waitlist_changed: { icon: 'hourglass-outline', tone: 'info', title: 'Waitlist update' },
+  class_published: { icon: 'heart-outline', tone: 'brand', title: 'New class' },
 };
 
 /** A newer server can send a type that this build does not have. */
@@ -55,10 +59,6 @@ function formatAmount({ booking }: BookingNotification): string {
 function formatStartTime(yogaClass: NotificationClass): string {
   const time = formatInstant(yogaClass.startsAt, 'time');
   return hasOtherLocalTime(yogaClass) ? `${time} your time` : time;
-}
-
-function formatDatedTitle({ title, startsAt }: NotificationClass): string {
-  return `${title} on ${formatInstant(startsAt, 'dayAndMonth')}`;
 }
 
 function describeRefund(notification: BookingNotification): string {
@@ -165,7 +165,8 @@ function describeForTeacher(notification: BookingNotification): string {
 function describeNotification(notification: Notification): string {
   const { message, class: yogaClass, booking, userId } = notification;
   if (message) return `${message.sender.displayName}: “${message.body}”`;
-  if (!yogaClass || !booking) return '';
+  if (!yogaClass) return '';
+  if (!booking) return describeClassNotification(notification, yogaClass);
   const describe = yogaClass.teacher.id === userId ? describeForTeacher : describeForStudent;
   return describe({ ...notification, class: yogaClass, booking });
 }

@@ -1,10 +1,11 @@
 import { differenceInSeconds } from 'date-fns';
-import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useRemainingSeconds } from '../../hooks/useRemainingSeconds';
 import { useTheme } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { formatCountdown } from '../../utils/countdown';
 import { AppText } from '../common/AppText';
 
 const DIAMETER = 168;
@@ -19,11 +20,6 @@ const RING_PROPS = {
   fill: 'none',
 };
 
-function formatCountdown(totalSeconds: number): string {
-  const seconds = String(totalSeconds % secondsInMinute).padStart(2, '0');
-  return `${Math.floor(totalSeconds / secondsInMinute)}:${seconds}`;
-}
-
 interface CountdownRingProps {
   startedAt: string;
   deadline: string;
@@ -31,17 +27,8 @@ interface CountdownRingProps {
 
 export function CountdownRing({ startedAt, deadline }: CountdownRingProps): ReactElement {
   const { colors } = useTheme();
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), millisecondsInSecond);
-    return () => clearInterval(timer);
-  }, []);
-
   const totalSeconds = differenceInSeconds(deadline, startedAt);
-  const remainingSeconds = Math.min(
-    totalSeconds,
-    Math.max(0, differenceInSeconds(deadline, nowMs)),
-  );
+  const remainingSeconds = Math.min(totalSeconds, useRemainingSeconds(deadline));
   return (
     <View accessible role="timer" style={styles.countdown}>
       <View style={styles.ring}>

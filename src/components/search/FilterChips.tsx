@@ -3,6 +3,7 @@ import type { FilterName } from '../../types/classFilters';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import type { ActiveFilter } from './activeFilters';
+import { FollowingChip } from './FollowingChip';
 import { ScrollRow } from './ScrollRow';
 
 const FILTER_CHIPS = [
@@ -25,6 +26,7 @@ export function FilterChips({ activeFilters, onOpenFilter }: FilterChipsProps): 
     // The key returns the row to its start, where a new filter appears.
     <ScrollRow key={activeFilters.length}>
       <ActiveFilterChips activeFilters={activeFilters} />
+      <FollowingChip />
       {FILTER_CHIPS.filter(({ name }) => !activeNames.has(name)).map(({ name, label }) => (
         <ChoiceChip
           key={name}

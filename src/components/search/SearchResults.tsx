@@ -69,7 +69,11 @@ export function SearchResults({ onEditFilters, onEditOrigin }: SearchResultsProp
         <StateView
           illustration="stones"
           title="No classes match — widen filters"
-          message="Try another day or a longer distance, or join a class online."
+          message={
+            filters.following
+              ? 'You’re only seeing teachers you follow. Follow more from their profiles.'
+              : 'Try another day or a longer distance, or join a class online.'
+          }
         >
           <LabelButton label="Clear filters" onPress={clearFilters} />
           <LabelButton label="Edit filters" variant="tint" onPress={onEditFilters} />

@@ -1,4 +1,4 @@
-import type { ClassFilters, DateRange, FilterName, PriceRange } from '../../types/classFilters';
+import type { ClassFilters, DateRange, PriceRange } from '../../types/classFilters';
 import type { SelectOption } from '../../types/selection';
 import { EMPTY_FILTERS, getActiveRadiusKm, isSameDateRange } from '../../utils/classFilters';
 import { formatCalendarDate } from '../../utils/dateFormat';
@@ -8,7 +8,7 @@ import { APPEARANCE_BY_FORMAT } from '../classes/classFormats';
 import { LABEL_BY_LEVEL } from '../classes/classLevels';
 
 export interface ActiveFilter {
-  name: FilterName;
+  name: keyof ClassFilters;
   label: string;
   /** The change that turns this filter off. */
   removal: Partial<ClassFilters>;
@@ -29,7 +29,7 @@ function formatPriceRange({ currency, minMinor, maxMinor }: PriceRange): string 
   return minMinor === 0 ? `Up to ${maxText}` : `${minText} – ${maxText}`;
 }
 
-function createActiveFilter(name: FilterName, label: string): ActiveFilter {
+function createActiveFilter(name: keyof ClassFilters, label: string): ActiveFilter {
   return { name, label, removal: { [name]: EMPTY_FILTERS[name] } };
 }
 
@@ -45,6 +45,7 @@ export function listActiveFilters(
     label: category.name,
     removal: { categories: categories.filter(({ id }) => id !== category.id) },
   }));
+  if (filters.following) activeFilters.push(createActiveFilter('following', 'Following'));
   if (format) activeFilters.push(createActiveFilter('format', APPEARANCE_BY_FORMAT[format].label));
   if (level) activeFilters.push(createActiveFilter('level', LABEL_BY_LEVEL[level]));
   if (!dateOptions.some(({ value }) => isSameDateRange(value, dates)))

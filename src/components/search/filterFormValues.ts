@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 import * as yup from 'yup';
-import type { ClassFilters, PriceRange } from '../../types/classFilters';
+import type { ClassFilters, FilterName, PriceRange } from '../../types/classFilters';
 import { formatAmountInput } from '../../utils/money';
 import { parseAmount } from '../../utils/parseAmount';
 import { getDeviceCurrency } from '../../utils/timeZones';
@@ -63,6 +63,6 @@ export function convertToFormValues({ price, ...filters }: ClassFilters): Filter
   };
 }
 
-export function convertToFilters(values: FilterFormValues): ClassFilters {
+export function convertToFilters(values: FilterFormValues): Pick<ClassFilters, FilterName> {
   return { ...values, price: convertToPriceRange(values.price) };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Teacher } from '../../services/api/generatedApi';
 import { sizes, spacing } from '../../theme/metrics';
-import { formatNumber } from '../../utils/textFormat';
+import { createStatistic } from '../../utils/textFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Disc } from '../common/Disc';
@@ -11,16 +11,9 @@ import { Column } from '../common/Layout';
 import { StatisticsRow } from '../common/StatisticsRow';
 import { UserAvatar } from '../common/UserAvatar';
 import { HomeCityLabel } from '../profile/HomeCityLabel';
+import { TeacherActions } from './TeacherActions';
 
 const CARD_OVERLAP = 36;
-
-function createStatistic(
-  count: number,
-  singular: string,
-  plural: string,
-): { value: string; label: string } {
-  return { value: formatNumber(count), label: count === 1 ? singular : plural };
-}
 
 export function TeacherHeader({ teacher }: { teacher: Teacher }): ReactElement {
   return (
@@ -52,6 +45,7 @@ export function TeacherHeader({ teacher }: { teacher: Teacher }): ReactElement {
           ]}
         />
       </Card>
+      <TeacherActions teacher={teacher} />
     </View>
   );
 }

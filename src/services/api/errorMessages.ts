@@ -34,6 +34,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiError['code'], string> = {
   own_class: 'You can’t book your own class.',
   class_started: 'This class has already started.',
   class_full: 'Someone took the last spot a moment ago.',
+  class_not_full: 'A spot has just opened, so you can book it now.',
   already_booked: 'You already have a spot in this class.',
   price_changed: 'The price has changed. Check the new price and book again.',
   payment_method_unavailable: 'The teacher can’t take this payment method right now.',

@@ -319,6 +319,7 @@ const injectedRtkApi = api
             categoryIds: queryArg.categoryIds,
             format: queryArg.format,
             level: queryArg.level,
+            following: queryArg.following,
             startsAfter: queryArg.startsAfter,
             startsBefore: queryArg.startsBefore,
             currency: queryArg.currency,
@@ -350,6 +351,7 @@ const injectedRtkApi = api
               categoryIds: queryArg.categoryIds,
               format: queryArg.format,
               level: queryArg.level,
+              following: queryArg.following,
               startsAfter: queryArg.startsAfter,
               startsBefore: queryArg.startsBefore,
               currency: queryArg.currency,
@@ -375,6 +377,7 @@ const injectedRtkApi = api
             categoryIds: queryArg.categoryIds,
             format: queryArg.format,
             level: queryArg.level,
+            following: queryArg.following,
             startsAfter: queryArg.startsAfter,
             startsBefore: queryArg.startsBefore,
             currency: queryArg.currency,
@@ -670,6 +673,51 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Bookings", "Classes", "Teachers"],
       }),
+      joinWaitlist: build.mutation<JoinWaitlistApiResponse, JoinWaitlistApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/classes/${encodeURIComponent(String(queryArg.classId))}/waitlist`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Classes"],
+        },
+      ),
+      leaveWaitlist: build.mutation<
+        LeaveWaitlistApiResponse,
+        LeaveWaitlistApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/waitlist`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Classes"],
+      }),
+      listWaitingStudents: build.query<
+        ListWaitingStudentsApiResponse,
+        ListWaitingStudentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/classes/${encodeURIComponent(String(queryArg.classId))}/waitlist`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Classes"],
+      }),
+      listMyWaitlistEntries: build.query<
+        ListMyWaitlistEntriesApiResponse,
+        ListMyWaitlistEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/waitlist`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Classes"],
+      }),
       listTeacherReviews: build.query<
         ListTeacherReviewsApiResponse,
         ListTeacherReviewsApiArg
@@ -732,6 +780,38 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Reviews"],
+      }),
+      followTeacher: build.mutation<
+        FollowTeacherApiResponse,
+        FollowTeacherApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}/follow`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Teachers", "Classes"],
+      }),
+      unfollowTeacher: build.mutation<
+        UnfollowTeacherApiResponse,
+        UnfollowTeacherApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teachers/${encodeURIComponent(String(queryArg.teacherId))}/follow`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Teachers", "Classes"],
+      }),
+      getPracticeSummary: build.query<
+        GetPracticeSummaryApiResponse,
+        GetPracticeSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/practice-summary`,
+          params: {
+            timeZone: queryArg.timeZone,
+          },
+        }),
+        providesTags: ["Bookings"],
       }),
       sendAnnouncement: build.mutation<
         SendAnnouncementApiResponse,
@@ -1023,6 +1103,7 @@ export type UpdateNotificationSettingsApiArg = {
     payments?: boolean;
     messages?: boolean;
     reminders?: boolean;
+    newClasses?: boolean;
   };
 };
 export type RegisterDeviceTokenApiResponse = unknown;
@@ -1110,6 +1191,7 @@ export type ListClassesApiArg = {
   categoryIds?: string[];
   format?: "in_person" | "online" | "retreat";
   level?: ClassLevel;
+  following?: boolean;
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -1131,6 +1213,7 @@ export type GetMapMarkersApiArg = {
   categoryIds?: string[];
   format?: "in_person" | "online" | "retreat";
   level?: ClassLevel;
+  following?: boolean;
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -1148,6 +1231,7 @@ export type ListMapClassesApiArg = {
   categoryIds?: string[];
   format?: "in_person" | "online" | "retreat";
   level?: ClassLevel;
+  following?: boolean;
   startsAfter?: string;
   startsBefore?: string;
   currency?: string;
@@ -1314,6 +1398,27 @@ export type CancelClassApiArg = {
     reason: string;
   };
 };
+export type JoinWaitlistApiResponse = /** status 201 Success */ WaitlistStatus;
+export type JoinWaitlistApiArg = {
+  classId: string;
+};
+export type LeaveWaitlistApiResponse = unknown;
+export type LeaveWaitlistApiArg = {
+  classId: string;
+};
+export type ListWaitingStudentsApiResponse =
+  /** status 200 Success */ WaitingStudentPage;
+export type ListWaitingStudentsApiArg = {
+  classId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListMyWaitlistEntriesApiResponse =
+  /** status 200 Success */ WaitlistEntryPage;
+export type ListMyWaitlistEntriesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type ListTeacherReviewsApiResponse =
   /** status 200 Success */ ReviewPage;
 export type ListTeacherReviewsApiArg = {
@@ -1351,6 +1456,20 @@ export type SaveReviewReplyApiArg = {
 export type DeleteReviewReplyApiResponse = /** status 200 Success */ Review;
 export type DeleteReviewReplyApiArg = {
   reviewId: string;
+};
+export type FollowTeacherApiResponse = unknown;
+export type FollowTeacherApiArg = {
+  teacherId: string;
+};
+export type UnfollowTeacherApiResponse = unknown;
+export type UnfollowTeacherApiArg = {
+  teacherId: string;
+};
+export type GetPracticeSummaryApiResponse =
+  /** status 200 Success */ PracticeSummary;
+export type GetPracticeSummaryApiArg = {
+  /** A week starts on Monday at 00:00 in this zone */
+  timeZone: string;
 };
 export type SendAnnouncementApiResponse =
   /** status 201 Success */ AnnouncementReceipt;
@@ -1492,6 +1611,7 @@ export type ErrorCode =
   | "own_class"
   | "class_started"
   | "class_full"
+  | "class_not_full"
   | "already_booked"
   | "price_changed"
   | "payment_method_unavailable"
@@ -1569,7 +1689,10 @@ export type NotificationType =
   | "payment_failed"
   | "refund_required"
   | "message"
-  | "reminder";
+  | "reminder"
+  | "waitlist_offer"
+  | "waitlist_changed"
+  | "class_published";
 export type UserSummary = {
   id: string;
   displayName: string;
@@ -1598,7 +1721,7 @@ export type Notification = {
   id: string;
   userId: string;
   type: NotificationType;
-  /** The conversation for message; the class for class_changed, class_cancelled and reminder; otherwise the booking */
+  /** The conversation for message; the class for reminder, class_* and waitlist_*; otherwise the booking */
   refId: string;
   read: boolean;
   createdAt: string;
@@ -1606,9 +1729,11 @@ export type Notification = {
     cancellationCause?:
       "student" | "teacher" | "payment_expired" | "late_payment" | "refund";
     changes?: ("time" | "location" | "meeting_link" | "other")[];
-    /** How many of the student's classes were changed or cancelled */
+    /** How many classes were published, changed or cancelled together */
     classCount?: number;
     hoursBeforeStart?: number;
+    offerExpiresAt?: string;
+    waitlistChange?: "offer_expired" | "offer_withdrawn" | "class_cancelled";
   };
   class: NotificationClass | null;
   booking: NotificationBooking | null;
@@ -1668,6 +1793,7 @@ export type NotificationSettings = {
   payments: boolean;
   messages: boolean;
   reminders: boolean;
+  newClasses: boolean;
 };
 export type TeacherRating = {
   average: number;
@@ -1688,6 +1814,8 @@ export type ClassSummary = {
   durationMin: number;
   capacity: number;
   enrolledCount: number;
+  /** Seats that are neither booked nor offered. Class lists and details add a seat that is offered to the caller */
+  freeSeatCount: number;
   priceMinor: number;
   currency: string;
   address: string | null;
@@ -1805,6 +1933,12 @@ export type BookingSummary = {
   /** Whether the student can cancel now */
   canCancel: boolean;
 };
+export type WaitlistStatus = {
+  /** 1 is offered the next free seat. 0 while holding an offer */
+  position: number;
+  /** Set while a seat is reserved */
+  offerExpiresAt: string | null;
+};
 export type ClassDetail = {
   id: string;
   teacherId: string;
@@ -1820,6 +1954,8 @@ export type ClassDetail = {
   durationMin: number;
   capacity: number;
   enrolledCount: number;
+  /** Seats that are neither booked nor offered. Class lists and details add a seat that is offered to the caller */
+  freeSeatCount: number;
   priceMinor: number;
   currency: string;
   address: string | null;
@@ -1855,6 +1991,7 @@ export type ClassDetail = {
   bookingRefusal: BookingRefusal | null;
   /** The caller's active booking */
   myBooking: BookingSummary | null;
+  myWaitlistStatus: WaitlistStatus | null;
   revision: number;
   updatedAt: string;
 };
@@ -1919,6 +2056,8 @@ export type Teacher = {
   styles: string[];
   yearsExperience: number;
   rating: TeacherRating | null;
+  /** Whether the caller follows the teacher */
+  isFollowed: boolean;
   upcomingClassCount: number;
   /** Completed classes */
   classesTaughtCount: number;
@@ -2080,6 +2219,7 @@ export type Enrollment = {
 };
 export type EnrollmentTotals = {
   enrolledCount: number;
+  waitlistCount: number;
   receivedMinor: number;
   stillToPayMinor: number;
 };
@@ -2090,6 +2230,31 @@ export type EnrollmentPage = {
 };
 export type BookingPage = {
   items: Booking[];
+  nextCursor: string | null;
+};
+export type WaitingStudent = {
+  /** 1 is offered the next free seat. 0 while holding an offer */
+  position: number;
+  /** Set while a seat is reserved */
+  offerExpiresAt: string | null;
+  id: string;
+  student: UserSummary;
+  sequenceNumber: number;
+};
+export type WaitingStudentPage = {
+  items: WaitingStudent[];
+  nextCursor: string | null;
+};
+export type WaitlistEntry = {
+  /** 1 is offered the next free seat. 0 while holding an offer */
+  position: number;
+  /** Set while a seat is reserved */
+  offerExpiresAt: string | null;
+  id: string;
+  class: ClassSummary;
+};
+export type WaitlistEntryPage = {
+  items: WaitlistEntry[];
   nextCursor: string | null;
 };
 export type Review = {
@@ -2106,6 +2271,12 @@ export type Review = {
 export type ReviewPage = {
   items: Review[];
   nextCursor: string | null;
+};
+export type PracticeSummary = {
+  classCount: number;
+  totalMinutes: number;
+  /** Weeks with a class, up to this week or the last one */
+  consecutiveWeekCount: number;
 };
 export type AnnouncementReceipt = {
   recipientCount: number;
@@ -2268,6 +2439,12 @@ export const {
   useRecordAttendanceMutation,
   useRemoveEnrollmentMutation,
   useCancelClassMutation,
+  useJoinWaitlistMutation,
+  useLeaveWaitlistMutation,
+  useListWaitingStudentsQuery,
+  useLazyListWaitingStudentsQuery,
+  useListMyWaitlistEntriesQuery,
+  useLazyListMyWaitlistEntriesQuery,
   useListTeacherReviewsQuery,
   useLazyListTeacherReviewsQuery,
   useCreateReviewMutation,
@@ -2275,6 +2452,10 @@ export const {
   useDeleteReviewMutation,
   useSaveReviewReplyMutation,
   useDeleteReviewReplyMutation,
+  useFollowTeacherMutation,
+  useUnfollowTeacherMutation,
+  useGetPracticeSummaryQuery,
+  useLazyGetPracticeSummaryQuery,
   useSendAnnouncementMutation,
   useListEarningsQuery,
   useLazyListEarningsQuery,

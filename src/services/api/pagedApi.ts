@@ -11,6 +11,9 @@ import {
   type ListMyClassesApiArg,
   type MessagePage,
   type NotificationPage,
+  type ReviewPage,
+  type WaitingStudentPage,
+  type WaitlistEntryPage,
 } from './generatedApi';
 
 /** Messages are short, so the default page would barely fill a screen. */
@@ -74,6 +77,27 @@ export const pagedApi = api.injectEndpoints({
         params: { cursor },
       }),
       providesTags: ['Bookings'],
+    }),
+    listMyWaitlistPages: build.infiniteQuery<WaitlistEntryPage, undefined, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam: cursor }) => ({ url: '/me/waitlist', params: { cursor } }),
+      providesTags: ['Classes'],
+    }),
+    listWaitingStudentPages: build.infiniteQuery<WaitingStudentPage, { classId: string }, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: `/classes/${encodeURIComponent(queryArg.classId)}/waitlist`,
+        params: { cursor },
+      }),
+      providesTags: ['Classes'],
+    }),
+    listReviewPages: build.infiniteQuery<ReviewPage, { teacherId: string }, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam: cursor }) => ({
+        url: `/teachers/${encodeURIComponent(queryArg.teacherId)}/reviews`,
+        params: { cursor },
+      }),
+      providesTags: ['Reviews'],
     }),
     listConversationPages: build.infiniteQuery<ConversationPage, undefined, Cursor>({
       infiniteQueryOptions: cursorPaging,

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import {
+  useLeaveWaitlistMutation,
+  type ClassSummary,
+  type WaitlistStatus,
+} from '../../services/api/generatedApi';
+import { AppText } from '../common/AppText';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Column, Row } from '../common/Layout';
+import { TextLink } from '../common/TextLink';
+import { showToast } from '../common/Toast';
+import { useConfirmation } from '../common/useConfirmation';
+import { WaitlistTag } from './WaitlistTag';
+
+const WAITING_TEXT = {
+  heading: 'You’re on the waitlist',
+  action: 'Leave',
+  title: 'Leave the waitlist?',
+  message: 'If you join again, you start at the end of the line.',
+  confirmLabel: 'Yes, leave it',
+  dismissLabel: 'Keep waiting',
+};
+
+const OFFER_TEXT = {
+  heading: 'We’re holding a spot for you',
+  action: 'Decline',
+  title: 'Decline this spot?',
+  message: 'It goes to the next student, and you leave the waitlist.',
+  confirmLabel: 'Yes, decline it',
+  dismissLabel: 'Keep the spot',
+};
+
+interface WaitlistStatusRowProps {
+  yogaClass: ClassSummary;
+  status: WaitlistStatus;
+}
+
+export function WaitlistStatusRow({ yogaClass, status }: WaitlistStatusRowProps): ReactElement {
+  const [leaveWaitlist] = useLeaveWaitlistMutation();
+  const { openSheet, sheetProps } = useConfirmation(
+    () => leaveWaitlist({ classId: yogaClass.id }),
+    () => showToast('success', 'You left the waitlist'),
+  );
+  const { heading, action, ...sheetText } = status.offerExpiresAt ? OFFER_TEXT : WAITING_TEXT;
+  return (
+    <Row gap="md">
+      <Column flex={1} gap="xs" align="flex-start">
+        <AppText variant="label">{heading}</AppText>
+        <WaitlistTag status={status} />
+      </Column>
+      <TextLink
+        label={action}
+        accessibilityLabel={`${action}: ${yogaClass.title}`}
+        onPress={openSheet}
+      />
+      <ConfirmSheet {...sheetProps} {...sheetText} icon="hourglass-outline" />
+    </Row>
+  );
+}

@@ -1,0 +1,10 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
+/** "14:05" or "1:59:05" */
+export function formatCountdown(totalSeconds: number): string {
+  const padDigits = (value: number): string => String(value).padStart(2, '0');
+  const hours = Math.floor(totalSeconds / secondsInHour);
+  const minutes = Math.floor((totalSeconds % secondsInHour) / secondsInMinute);
+  const seconds = padDigits(totalSeconds % secondsInMinute);
+  return hours > 0 ? `${hours}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}
