@@ -7,10 +7,13 @@ import { AIKO } from './demo-people.js';
 import { FEATURED_CLASSES } from './featured-classes.js';
 import { insertDemoClass, type InsertedClass } from './insert-demo-class.js';
 import { insertDemoConversations } from './insert-demo-conversations.js';
+import { insertDemoFollows } from './insert-demo-follows.js';
 import { insertDemoNotifications } from './insert-demo-notifications.js';
 import { insertDemoPayments } from './insert-demo-payments.js';
+import { insertDemoReviews } from './insert-demo-reviews.js';
 import { insertDemoSeries } from './insert-demo-series.js';
 import type { DemoContext } from './insert-demo-users.js';
+import { insertDemoWaitlists } from './insert-demo-waitlists.js';
 import { WEEKLY_CLASSES } from './weekly-classes.js';
 
 const IMMINENT_CLASS_LEAD_HOURS = 6;
@@ -66,6 +69,9 @@ export function insertDemoData({ pool }: Pick<AppContext, 'pool'>): Promise<void
     if (!hasBookingInsideCutoff) await insertDemoClasses(context, [createImminentClass(now)]);
 
     await insertDemoPayments(context);
+    await insertDemoReviews(context, classes);
+    await insertDemoWaitlists(context, classes);
+    await insertDemoFollows(context, classes);
     await insertDemoConversations(context, classes);
     await insertDemoNotifications(context, classes);
   });

@@ -5,7 +5,10 @@ import {
   createNotifications,
   type NewNotification,
 } from '../../src/notifications/create-notifications.js';
-import { deliverNotificationJob } from '../../src/notifications/notification-jobs.js';
+import {
+  deliverNotificationJob,
+  sendUserEmailJob,
+} from '../../src/notifications/notification-jobs.js';
 import type { InsertedClass } from './insert-demo-class.js';
 import type { DemoContext } from './insert-demo-users.js';
 
@@ -65,8 +68,8 @@ export async function insertDemoNotifications(
   await executeStatement(
     transaction,
     `SELECT FROM graphile_worker.complete_jobs(
-       ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = $1)
+       ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier IN ($1, $2))
      )`,
-    [deliverNotificationJob.name],
+    [deliverNotificationJob.name, sendUserEmailJob.name],
   );
 }

@@ -79,6 +79,14 @@ describe('insertDemoData', () => {
     expect(body.items).toMatchObject([2, 1, 0, 0, 0].map((unreadCount) => ({ unreadCount })));
   });
 
+  it('gives the demo student a waitlist position and an offer', async () => {
+    const api = await signInToDemo('maya@example.com');
+
+    const { body } = await api.get('/me/waitlist');
+
+    expect(body.items).toMatchObject([{ position: 2 }, { offerExpiresAt: expect.any(String) }]);
+  });
+
   it('gives the demo teacher a draft, published classes and past classes', async () => {
     const api = await signInToDemo('ines@example.com');
 
