@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../components/common/IconButton';
 import { LabelButton } from '../components/common/LabelButton';
-import { Column } from '../components/common/Layout';
+import { Column, Row } from '../components/common/Layout';
 import { ListCardItem } from '../components/common/ListCardItem';
 import { Notice } from '../components/common/Notice';
 import { OfflineBanner } from '../components/common/OfflineBanner';
@@ -13,6 +13,7 @@ import { Section } from '../components/common/Section';
 import { StackHeader } from '../components/common/StackHeader';
 import { StateView } from '../components/common/StateView';
 import { StickyFooter } from '../components/common/StickyFooter';
+import { TextLink } from '../components/common/TextLink';
 import { CancelClassSheet } from '../components/enrollments/CancelClassSheet';
 import { EnrollmentRow } from '../components/enrollments/EnrollmentRow';
 import { EnrollmentSummaryCard } from '../components/enrollments/EnrollmentSummaryCard';
@@ -32,6 +33,7 @@ export function EnrollmentsScreen({
   const query = pagedApi.useListEnrollmentPagesInfiniteQuery({ classId });
   const enrollments = usePagedItems(query);
   const [isCancelVisible, setIsCancelVisible] = useState(false);
+  const [isManaging, setIsManaging] = useState(false);
 
   const yogaClass = classQuery.currentData;
   if (!yogaClass)
@@ -44,6 +46,7 @@ export function EnrollmentsScreen({
     );
 
   const totals = query.currentData?.pages[0]?.totals;
+  const canManage = enrollments?.some(({ canRemove }) => canRemove);
   const header = (
     <Column gap="lg" style={styles.header}>
       <EnrollmentSummaryCard yogaClass={yogaClass} totals={totals} />
@@ -56,7 +59,20 @@ export function EnrollmentsScreen({
         />
       )}
       {enrollments?.length !== 0 && (
-        <Section title="Students" note={yogaClass.priceMinor > 0 ? 'Unpaid first' : undefined} />
+        <Row gap="lg">
+          <Column flex={1}>
+            <Section
+              title="Students"
+              note={yogaClass.priceMinor > 0 ? 'Unpaid first' : undefined}
+            />
+          </Column>
+          {canManage && (
+            <TextLink
+              label={isManaging ? 'Done' : 'Manage'}
+              onPress={() => setIsManaging(!isManaging)}
+            />
+          )}
+        </Row>
       )}
     </Column>
   );
@@ -82,7 +98,7 @@ export function EnrollmentsScreen({
         items={enrollments}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={item === enrollments?.at(-1)}>
-            <EnrollmentRow enrollment={item} />
+            <EnrollmentRow enrollment={item} action={isManaging && canManage ? 'remove' : 'chat'} />
           </ListCardItem>
         )}
         ItemSeparatorComponent={null}

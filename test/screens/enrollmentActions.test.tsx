@@ -28,6 +28,7 @@ describe('Enrollments', () => {
   it('removes a student with a reason', async () => {
     const { student, booking } = await openEnrollments();
 
+    await pressButton('Manage');
     await pressButton('Remove Maya Okafor');
     await enterText('Reason', 'Booked by mistake');
     await pressButton('Remove student');

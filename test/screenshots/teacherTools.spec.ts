@@ -39,8 +39,10 @@ test('announcing and removing a student', async ({ page }) => {
   await openDemoHub(page);
   await clickButton(page, /12 Jun.*Seaside.*enrolled/);
   await captureScreen(page, 'enrollments-series', 'Lucas Meyer', 1700);
-  await clickButton(page, 'Remove Jordi Puig');
-  await captureScreen(page, 'remove-student', 'Remove Jordi?');
+  await clickButton(page, 'Manage');
+  await captureScreen(page, 'enrollments-manage', 'Done');
+  await clickButton(page, 'Remove Hana Novak');
+  await captureScreen(page, 'remove-student', 'Remove Hana?');
   await clickButton(page, 'Keep student');
   await clickButton(page, 'Announce');
   await fillField(page, 'Message', 'The tide is high on Saturday, so we meet by the steps.');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { min, subHours } from 'date-fns';
-import type { BookingRow } from '../../src/bookings/booking-repository.js';
+import { saveBookingStates, type BookingRow } from '../../src/bookings/booking-repository.js';
 import { createInitialState, type BookingState } from '../../src/bookings/booking-transitions.js';
 import { reserveSeat } from '../../src/bookings/seat-repository.js';
 import type { ClassRow } from '../../src/classes/class-repository.js';
@@ -83,5 +83,7 @@ export async function insertDemoBookings(
     }
     bookings.push(booking);
   }
+  // reserveSeat stores no refunded amount.
+  if (date.hasRefund) await saveBookingStates(context.transaction, bookings);
   return bookings;
 }

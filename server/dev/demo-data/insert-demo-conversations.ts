@@ -73,12 +73,14 @@ async function insertDemoConversation(
 ): Promise<void> {
   const { transaction, now } = context;
   const studentId = await findOrInsertDemoUser(context, student);
-  const latestBooking = classes
+  const studentBookings = classes
     .filter(({ yogaClass }) => yogaClass.title === classTitle)
     .flatMap(({ bookings }) => bookings)
-    .findLast((booking) => booking.studentId === studentId);
-  if (!latestBooking) throw new Error(`${student.displayName} has no booking of "${classTitle}"`);
-  const { teacherId, classId } = latestBooking;
+    .filter((booking) => booking.studentId === studentId);
+  const nearestBooking =
+    studentBookings.find(({ startsAt }) => startsAt > now) ?? studentBookings.at(-1);
+  if (!nearestBooking) throw new Error(`${student.displayName} has no booking of "${classTitle}"`);
+  const { teacherId, classId } = nearestBooking;
   const conversationId = await upsertConversation(transaction, studentId, {
     otherMemberId: teacherId,
     classId,

@@ -28,8 +28,10 @@ const ERASURE_STATEMENTS = [
   'UPDATE categories SET created_by = NULL WHERE created_by = $1',
   // A class with bookings stays in its students' history. Its venue can be the teacher's home.
   `UPDATE classes
-   SET description = '', address = NULL, lat = NULL, lng = NULL, meeting_url = NULL
+   SET description = '', language = '', what_to_bring = '',
+       address = NULL, lat = NULL, lng = NULL, meeting_url = NULL
    WHERE teacher_id = $1`,
+  'DELETE FROM class_series WHERE teacher_id = $1',
   'DELETE FROM teacher_profiles WHERE user_id = $1',
   'INSERT INTO teacher_profiles (user_id) VALUES ($1)',
 ];

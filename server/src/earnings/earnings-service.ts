@@ -9,11 +9,14 @@ export function selectRowsInRange<Row extends ClassStart>(
   rows: Row[],
   { firstMonth, lastMonth }: MonthRange,
 ): (Row & { date: string; month: string })[] {
+  // The rows of a class share a start, and the zone conversion is most of the cost of a row.
+  const dateByStart = new Map<string, string>();
   return rows.flatMap((row) => {
-    const classDate = getClassDate(row);
-    const month = classDate.toPlainYearMonth().toString();
-    if (month < firstMonth || month > lastMonth) return [];
-    return [{ ...row, date: classDate.toString(), month }];
+    const startKey = `${row.startsAt.getTime()} ${row.timeZone}`;
+    const date = dateByStart.get(startKey) ?? getClassDate(row).toString();
+    dateByStart.set(startKey, date);
+    const month = date.slice(0, 'yyyy-MM'.length);
+    return month < firstMonth || month > lastMonth ? [] : [{ ...row, date, month }];
   });
 }
 

@@ -1,7 +1,8 @@
 /** Added to PAGE_STYLES on share pages. */
 export const SHARE_STYLES = `
   header { padding: 16px 20px 60px; }
-  main { padding-top: 20px; overflow: hidden; }
+  main { padding-top: 20px; overflow: clip; }
+  .button { position: sticky; bottom: 16px; }
   img { display: block; flex: none; object-fit: cover; }
   section { gap: 8px; }
   h2 { margin-top: 4px; }

@@ -4,6 +4,7 @@ import { storeMessage } from '../../src/chat/message-service.js';
 import { updateUser } from '../../src/users/user-service.js';
 import { postReport } from '../moderation/moderation-factories.js';
 import { createReviewedClass } from '../reviews/review-factories.js';
+import { postSeries } from '../series/series-factories.js';
 import { createTestBooking } from '../support/booking-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
 import {
@@ -56,6 +57,8 @@ async function createActiveUser() {
     paypalEmail: `no-refunds@${MARKER}.example`,
     description: MARKER,
     address: MARKER,
+    language: MARKER,
+    whatToBring: MARKER,
   });
   await submitProviderPage((await openTestCheckout(yogaClass, 'paypal')).url);
   await openTestCheckout(
@@ -64,6 +67,12 @@ async function createActiveUser() {
   );
   await createTestClass(user, { title: MARKER });
   await createTestDraft(user, { title: MARKER });
+  const seriesDraft = await createTestDraft(user, { title: MARKER });
+  const { seriesId } = (await postSeries(user, seriesDraft).expect(201)).body;
+  await user.api
+    .post(`/classes/${yogaClass.id}/announcements`)
+    .send({ tempId: 'first', body: MARKER })
+    .expect(201);
   await createTestBooking(user, await createTestClass(await createTestTeacher()));
   await sendTestMessage(user, student, MARKER);
 
@@ -93,7 +102,7 @@ async function createActiveUser() {
   await anonymousApi.post('/auth/code').send({ email: user.email }).expect(204);
   return {
     user,
-    personalValues: [MARKER, user.email, user.stripeAccountId, photo.id, '12.3456789'],
+    personalValues: [MARKER, user.email, user.stripeAccountId, photo.id, seriesId, '12.3456789'],
   };
 }
 

@@ -28,6 +28,16 @@ describe('insertDemoData', () => {
     expect(counts).toEqual([{ classes: 82, teachers: 12, cities: 8, currencies: 6 }]);
   });
 
+  it('stores the refunded amount of each refunded payment', async () => {
+    await insertDemoData(server.context);
+
+    const remainders = await queryRows(
+      "SELECT DISTINCT amount_minor - refunded_amount_minor AS remainder FROM payments WHERE status = 'refunded'",
+    );
+
+    expect(remainders).toEqual([{ remainder: 0 }]);
+  });
+
   it('adds nothing when it runs again', async () => {
     await insertDemoData(server.context);
     const classCount = await queryRows('SELECT count(*) FROM classes');

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createBookedClass, createTestBooking } from '../support/booking-factories.js';
 import { createTestClass } from '../support/class-factories.js';
 import {
@@ -71,6 +71,16 @@ describe('GET /me/earnings', () => {
     await createTestBooking(student, await createTestClass(teacher));
 
     expect(await fetchEarnings(teacher)).toEqual([]);
+  });
+
+  it('keeps the payment of a student who deletes the account after the cutoff', async () => {
+    const { teacher, student } = await createPaidBooking('card');
+    vi.setSystemTime('2027-06-12T06:00:00Z');
+
+    await student.api.delete('/me').expect(204);
+    await server.runDueJobs();
+
+    expect(await fetchNonZeroTotals(teacher)).toEqual({ receivedMinor: 1800, netMinor: 1800 });
   });
 
   it.each([

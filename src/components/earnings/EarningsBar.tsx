@@ -54,6 +54,6 @@ export function EarningsBar({
 const useStyles = createStyleHook(({ colors }) => ({
   column: { flex: 1, gap: spacing.sm },
   track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
-  bar: { borderRadius: spacing.sm, backgroundColor: colors.brand, opacity: 0.35 },
+  bar: { borderRadius: spacing.sm, backgroundColor: colors.brand, opacity: 0.45 },
   selectedBar: { opacity: 1 },
 }));

@@ -10,12 +10,14 @@ import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { UserAvatar } from '../common/UserAvatar';
 import { EnrollmentActions } from './EnrollmentActions';
-import { RemoveStudentLink } from './RemoveStudentLink';
+import { RemoveStudentButton } from './RemoveStudentButton';
 
 export const EnrollmentRow = memo(function EnrollmentRow({
   enrollment,
+  action,
 }: {
   enrollment: Enrollment;
+  action: 'chat' | 'remove';
 }): ReactElement {
   const { student, status, paymentMethod } = enrollment;
   const paymentTag = getPaymentTag(enrollment);
@@ -37,10 +39,13 @@ export const EnrollmentRow = memo(function EnrollmentRow({
               <AppText variant="footnote" color="textSecondary">
                 {paymentMethod ? APPEARANCE_BY_METHOD[paymentMethod].title : 'Free'}
               </AppText>
-              <RemoveStudentLink key={enrollment.id} enrollment={enrollment} />
             </Row>
           </Column>
-          <ChatButton otherMember={student} classId={enrollment.classId} variant="icon" />
+          {action === 'chat' ? (
+            <ChatButton otherMember={student} classId={enrollment.classId} variant="icon" />
+          ) : (
+            <RemoveStudentButton key={enrollment.id} enrollment={enrollment} />
+          )}
         </Row>
         <EnrollmentActions key={enrollment.id} enrollment={enrollment} />
       </Column>

@@ -4,9 +4,9 @@ import { useRemoveEnrollmentMutation, type Enrollment } from '../../services/api
 import { formatMinorAmount } from '../../utils/money';
 import { getFirstName } from '../../utils/textFormat';
 import { BottomSheet } from '../common/BottomSheet';
+import { IconButton } from '../common/IconButton';
 import { LabelButton } from '../common/LabelButton';
 import { Notice } from '../common/Notice';
-import { TextLink } from '../common/TextLink';
 import { showToast } from '../common/Toast';
 import { SingleFieldForm } from '../form/SingleFieldForm';
 import { reasonSchema } from './reasonSchema';
@@ -20,7 +20,7 @@ function describeRefund(enrollment: Enrollment): string {
     : `Their ${amount} is refunded in full.`;
 }
 
-export function RemoveStudentLink({ enrollment }: { enrollment: Enrollment }): ReactElement {
+export function RemoveStudentButton({ enrollment }: { enrollment: Enrollment }): ReactElement {
   const [removeEnrollment] = useRemoveEnrollmentMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
@@ -36,8 +36,9 @@ export function RemoveStudentLink({ enrollment }: { enrollment: Enrollment }): R
   return (
     <>
       {enrollment.canRemove && (
-        <TextLink
-          label="Remove"
+        <IconButton
+          icon="person-remove-outline"
+          variant="danger"
           accessibilityLabel={`Remove ${displayName}`}
           onPress={() => setIsSheetVisible(true)}
         />
