@@ -10,7 +10,7 @@ import { Row } from './Layout';
 
 /** iOS does not present a modal while another is still closing. ActionSheet animates for 200 ms. */
 const HIDE_DURATION_MS = 350;
-let lastHideTimeMs = -Infinity;
+let closingSheetCount = 0;
 
 export interface SheetProps {
   isVisible: boolean;
@@ -50,17 +50,17 @@ export function BottomSheet({
   useLayoutEffect(() => {
     if (isVisible || !sheetRef.current?.isOpen()) return;
     sheetRef.current.hide();
-    lastHideTimeMs = performance.now();
+    closingSheetCount++;
+    setTimeout(() => closingSheetCount--, HIDE_DURATION_MS);
   }, [isVisible]);
 
   useEffect(() => {
     if (!isVisible) return;
-    const delayMs = lastHideTimeMs + HIDE_DURATION_MS - performance.now();
-    if (delayMs <= 0) {
+    if (closingSheetCount === 0) {
       sheetRef.current?.show();
       return;
     }
-    const timer = setTimeout(() => sheetRef.current?.show(), delayMs);
+    const timer = setTimeout(() => sheetRef.current?.show(), HIDE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isVisible]);
 
