@@ -42,8 +42,12 @@ export function getUser(database: Database, userId: string): Promise<User> {
   return queryRow(database, SELECT_USER, [userId]);
 }
 
-export function lockUser(transaction: Transaction, userId: string): Promise<User> {
-  return queryRow(transaction, `${SELECT_USER} FOR NO KEY UPDATE`, [userId]);
+export async function lockUser(transaction: Transaction, userId: string): Promise<User> {
+  // A locking join would return no row after waiting for a deletion, which replaces the profile row.
+  await executeStatement(transaction, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+    userId,
+  ]);
+  return getUser(transaction, userId);
 }
 
 export async function findUserIdByEmail(database: Database, email: string): Promise<string | null> {

@@ -1,0 +1,120 @@
+/**
+ * The status of every operation in openapi.json: [for an anonymous caller, for an unrelated user].
+ * Each id in the request names a resource of the teacher and the student in access-fixture.ts.
+ */
+export const STATUSES_BY_OPERATION = {
+  // Public
+  getHealth: [200, 200],
+  requestSignInCode: [204, 204],
+  getPhoto: [200, 200],
+  getClassSharePage: [200, 200],
+  getTeacherSharePage: [200, 200],
+  getCoverArt: [200, 200],
+  getCheckoutReturnPage: [200, 200],
+  getOnboardingReturnPage: [200, 200],
+  getOnboardingExpiredPage: [200, 200],
+  getDeletionPage: [200, 200],
+  submitDeletionEmail: [200, 200],
+  getPrivacyPage: [200, 200],
+  getCommunityRulesPage: [200, 200],
+
+  // Authenticated by a code, a signature or a socket handshake, which these callers do not have
+  verifySignInCode: [400, 400],
+  submitDeletionCode: [400, 400],
+  receiveStripeWebhook: [400, 400],
+  receivePaypalWebhook: [400, 400],
+  connectSocket: [400, 400],
+
+  // The caller's own data
+  signOut: [401, 204],
+  getMe: [401, 200],
+  updateMe: [401, 400], // photoId is another user's photo
+  deleteMe: [401, 204],
+  getDeletionEffects: [401, 200],
+  updateTeacherProfile: [401, 200],
+  uploadPhoto: [401, 201],
+  listNotifications: [401, 200],
+  getUnreadNotificationCount: [401, 200],
+  markAllNotificationsRead: [401, 204],
+  getNotificationSettings: [401, 200],
+  updateNotificationSettings: [401, 200],
+  registerDeviceToken: [401, 204],
+  listConversations: [401, 200],
+  getUnreadMessageCount: [401, 200],
+  listBlockedUsers: [401, 200],
+  getBlockStatus: [401, 200],
+  blockUser: [401, 204],
+  unblockUser: [401, 204],
+  followTeacher: [401, 204],
+  unfollowTeacher: [401, 204],
+  createClass: [401, 201],
+  createCategory: [401, 201],
+  listMyClasses: [401, 200],
+  getMyClassCounts: [401, 200],
+  listRecentVenues: [401, 200],
+  listMyBookings: [401, 200],
+  listMyWaitlistEntries: [401, 200],
+  leaveWaitlist: [401, 204],
+  getPracticeSummary: [401, 200],
+  listEarnings: [401, 200],
+  getEarningsCsv: [401, 200],
+  getPayouts: [401, 200],
+  refreshPayouts: [401, 200],
+  createStripeOnboardingLink: [401, 200],
+
+  // Any signed-in user
+  searchPlaces: [401, 200],
+  getNearestPlace: [401, 200],
+  getTimeZone: [401, 200],
+  listCategories: [401, 200],
+  listClasses: [401, 200],
+  getMapMarkers: [401, 200],
+  listMapClasses: [401, 200],
+  getClass: [401, 200],
+  getTeacher: [401, 200],
+  listTeacherClasses: [401, 200],
+  listTeacherReviews: [401, 200],
+  previewSeries: [401, 200],
+  listSeriesClasses: [401, 200],
+  createBooking: [401, 201],
+  joinWaitlist: [401, 409], // class_not_full
+
+  // The class's teacher
+  updateClass: [401, 403],
+  deleteClass: [401, 403],
+  publishClass: [401, 403],
+  cancelClass: [401, 403],
+  getClassSeries: [401, 403],
+  publishSeries: [401, 403],
+  updateFollowingClasses: [401, 403],
+  cancelFollowingClasses: [401, 403],
+  previewSeriesExtension: [401, 403],
+  extendSeries: [401, 403],
+  listEnrollments: [401, 403],
+  listWaitingStudents: [401, 403],
+  sendAnnouncement: [401, 403],
+
+  // The booking's student or teacher
+  getBooking: [401, 404],
+  cancelBooking: [401, 404],
+  openCheckout: [401, 404],
+  createReview: [401, 404],
+  markCashReceived: [401, 404],
+  markRefundReturned: [401, 404],
+  recordAttendance: [401, 404],
+  removeEnrollment: [401, 404],
+
+  // The review's student or teacher
+  updateReview: [401, 403],
+  deleteReview: [401, 403],
+  saveReviewReply: [401, 403],
+  deleteReviewReply: [401, 403],
+
+  // The conversation's members, or the recipient
+  openConversation: [401, 403],
+  getConversation: [401, 403],
+  listMessages: [401, 403],
+  markMessagesRead: [401, 403],
+  createReport: [401, 404],
+  markNotificationRead: [401, 404],
+};
