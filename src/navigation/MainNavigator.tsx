@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
 import { AnnouncementScreen } from '../screens/AnnouncementScreen';
+import { BlockedUsersScreen } from '../screens/BlockedUsersScreen';
 import { BookingScreen } from '../screens/BookingScreen';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
@@ -16,6 +17,7 @@ import { ExtendSeriesScreen } from '../screens/ExtendSeriesScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { ReportScreen } from '../screens/ReportScreen';
 import { ReviewsScreen } from '../screens/ReviewsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TeacherProfileScreen } from '../screens/TeacherProfileScreen';
@@ -64,6 +66,8 @@ export function MainNavigator({ pendingLink }: { pendingLink: PendingLink }): Re
             <Stack.Screen name="Payouts" component={PayoutsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
           </>
         ) : (
           <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ListMyBookingsApiArg, ListMyClassesApiArg } from '../services/api/generatedApi';
+import type { ReportSubject } from '../types/reportSubject';
 
 export type BookingPeriod = NonNullable<ListMyBookingsApiArg['period']>;
 export type ClassTab = ListMyClassesApiArg['tab'];
@@ -24,6 +25,8 @@ export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EditProfile: undefined;
   Settings: undefined;
+  BlockedUsers: undefined;
+  Report: ReportSubject;
   Payouts: undefined;
   ClassDetail: { classId: string };
   TeacherProfile: { teacherId: string };

@@ -23,7 +23,7 @@ export function ReviewsScreen({ route }: MainScreenProps<'Reviews'>): ReactEleme
       <PagedList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchTeacher()]) }}
         items={reviews}
-        renderItem={({ item }) => <ReviewListItem review={item} />}
+        renderItem={({ item }) => <ReviewListItem review={item} teacher={teacher} />}
         header={teacher && <RatingSummaryCard teacher={teacher} />}
         emptyState={
           <StateView

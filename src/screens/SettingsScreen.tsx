@@ -13,14 +13,11 @@ import { StackHeader } from '../components/common/StackHeader';
 import { NotificationToggles } from '../components/notifications/NotificationToggles';
 import { DeleteAccountSheet } from '../components/profile/DeleteAccountSheet';
 import { SignOutSheet } from '../components/profile/SignOutSheet';
+import { SafetySettings } from '../components/safety/SafetySettings';
 import { useCurrentUser } from '../contexts/CurrentUserContext';
-import { useEnvironment } from '../contexts/EnvironmentContext';
-import { useOpenUrl } from '../hooks/useOpenUrl';
 
 export function SettingsScreen(): ReactElement {
   const user = useCurrentUser();
-  const { apiUrl } = useEnvironment();
-  const openUrl = useOpenUrl();
   const [visibleSheet, setVisibleSheet] = useState<'signOut' | 'deletion' | null>(null);
   const closeSheet = (): void => setVisibleSheet(null);
   return (
@@ -31,16 +28,7 @@ export function SettingsScreen(): ReactElement {
           <NotificationToggles />
         </Section>
         <CalendarSettings />
-        <Section title="Privacy and safety">
-          <ListCard>
-            <ListRow
-              icon="lock-closed-outline"
-              title="Your data"
-              description="What we keep, and why"
-              onPress={() => openUrl(`${apiUrl}/privacy`)}
-            />
-          </ListCard>
-        </Section>
+        <SafetySettings />
         <Section title="Account">
           <ListCard>
             <ListRow

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LogoMark from '../assets/logo-mark.svg';
 import { EmailForm } from '../components/auth/EmailForm';
+import { SignInTerms } from '../components/auth/SignInTerms';
 import { AppText } from '../components/common/AppText';
 import { CoverArt } from '../components/common/CoverArt';
 import { Column } from '../components/common/Layout';
@@ -56,9 +57,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): Rea
             />
           )}
           <EmailForm onCodeSent={(email) => navigation.navigate('CodeEntry', { email })} />
-          <AppText variant="footnote" color="textSecondary" align="center">
-            New here? The same code creates your account.
-          </AppText>
+          <SignInTerms />
         </Column>
       </KeyboardAwareScrollView>
     </Screen>

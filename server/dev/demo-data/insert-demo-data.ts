@@ -10,6 +10,7 @@ import { insertDemoConversations } from './insert-demo-conversations.js';
 import { insertDemoFollows } from './insert-demo-follows.js';
 import { insertDemoNotifications } from './insert-demo-notifications.js';
 import { insertDemoPayments } from './insert-demo-payments.js';
+import { insertDemoReport } from './insert-demo-report.js';
 import { insertDemoReviews } from './insert-demo-reviews.js';
 import { insertDemoSeries } from './insert-demo-series.js';
 import type { DemoContext } from './insert-demo-users.js';
@@ -73,6 +74,7 @@ export function insertDemoData({ pool }: Pick<AppContext, 'pool'>): Promise<void
     await insertDemoWaitlists(context, classes);
     await insertDemoFollows(context, classes);
     await insertDemoConversations(context, classes);
+    await insertDemoReport(context);
     await insertDemoNotifications(context, classes);
   });
 }

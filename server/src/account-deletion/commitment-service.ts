@@ -1,13 +1,27 @@
+import type { BookingRow } from '../bookings/booking-repository.js';
 import { cancelLockedClasses } from '../bookings/cancel-class.js';
 import { lockOwnClass } from '../classes/class-access.js';
 import type { Transaction } from '../database/queries.js';
 import { lockUser } from '../users/user-repository.js';
-import { listUpcomingClasses, lockAffectedClasses } from './commitment-repository.js';
+import {
+  listUpcomingBookings,
+  listUpcomingClasses,
+  lockAffectedClasses,
+} from './commitment-repository.js';
 
-/** A user's row is locked before their classes, as in a class edit. Returns the classes' ids. */
-export async function lockCommitments(transaction: Transaction, userId: string): Promise<string[]> {
+/**
+ * A user's row is locked before their classes, as in a class edit. A booking that commits while
+ * this waits for a lock is left out, because its class is not locked; callers repeat in a job.
+ */
+export async function lockCommitments(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<{ classIds: string[]; bookings: BookingRow[] }> {
   await lockUser(transaction, userId);
-  return lockAffectedClasses(transaction, userId);
+  const classIds = await lockAffectedClasses(transaction, userId);
+  const bookings = await listUpcomingBookings(transaction, userId, now);
+  return { classIds, bookings: bookings.filter(({ classId }) => classIds.includes(classId)) };
 }
 
 export async function cancelUpcomingClasses(

@@ -50,10 +50,9 @@ async function cancelCommitments(
   userId: string,
   now: Date,
 ): Promise<void> {
-  const classIds = await lockCommitments(transaction, userId);
+  const { classIds, bookings } = await lockCommitments(transaction, userId, now);
   await removeFromWaitlists(transaction, userId, classIds);
 
-  const bookings = await listUpcomingBookings(transaction, userId, now);
   const timelyBookings = bookings.filter((booking) => !isPastCutoff(booking, now));
   const lateBookings = bookings.filter((booking) => isPastCutoff(booking, now));
   await applyEventToBookings(transaction, timelyBookings, { type: 'cancelled', cause: 'student' });

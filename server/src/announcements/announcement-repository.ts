@@ -1,3 +1,4 @@
+import { buildBlockExistsSql } from '../blocks/block-repository.js';
 import { queryRows, type Database } from '../database/queries.js';
 
 /**
@@ -9,10 +10,13 @@ export async function listRecipientIds(database: Database, classId: string): Pro
     database,
     `SELECT students.id
      FROM bookings
+     JOIN classes ON classes.id = bookings.class_id
      JOIN users AS students ON students.id = bookings.student_id
      WHERE bookings.class_id = $1
        AND bookings.status IN ('confirmed', 'attended', 'no_show')
        AND students.deleted_at IS NULL
+       AND students.suspended_at IS NULL
+       AND NOT ${buildBlockExistsSql('students.id', 'classes.teacher_id')}
      ORDER BY students.id`,
     [classId],
   );

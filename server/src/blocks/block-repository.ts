@@ -4,6 +4,7 @@ import {
   queryRow,
   queryRows,
   type Database,
+  type Transaction,
 } from '../database/queries.js';
 import { createPage, type Page, type PageQuery } from '../http/pagination.js';
 import type { BlockedUser, BlockStatus } from './block-schemas.js';
@@ -92,4 +93,19 @@ export async function listBlockedUsers(
     [blockerId, cursor?.timestamp, cursor?.id, limit + 1],
   );
   return createPage(rows, limit, ({ blockedAt, id }) => [blockedAt, id]);
+}
+
+export function lockPublishedClasses(
+  transaction: Transaction,
+  teacherIds: string[],
+): Promise<{ id: string; teacherId: string }[]> {
+  return queryRows(
+    transaction,
+    `SELECT id, teacher_id AS "teacherId"
+     FROM classes
+     WHERE teacher_id = ANY($1) AND status = 'published'
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [teacherIds],
+  );
 }

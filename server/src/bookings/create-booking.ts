@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createBlockError } from '../blocks/block-error.js';
-import { hasBlockBetween } from '../blocks/block-repository.js';
+import { assertNoBlock } from '../blocks/block-access.js';
 import { getVisibleClass } from '../classes/class-access.js';
 import { findActiveBooking } from '../classes/class-booking-repository.js';
 import { assertPaymentMethodAvailable } from '../classes/class-payment-methods.js';
@@ -82,8 +81,7 @@ export async function createBooking(
     );
   });
   if (!seat) {
-    const { teacherId } = yogaClass;
-    if (await hasBlockBetween(context.pool, userId, teacherId)) throw createBlockError(teacherId);
+    await assertNoBlock(context.pool, userId, yogaClass.teacherId);
     return createBooking(context, userId, classId, input);
   }
   const { enrolledCount, freeSeatCount } = seat;

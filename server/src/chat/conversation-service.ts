@@ -1,5 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
-import { createBlockError } from '../blocks/block-error.js';
+import { createBlockError } from '../blocks/block-access.js';
 import { getClassSummariesById } from '../classes/class-summary-repository.js';
 import type { Database } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';

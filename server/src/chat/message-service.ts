@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns';
 import type { Pool } from 'pg';
-import { createBlockError } from '../blocks/block-error.js';
+import { createBlockError } from '../blocks/block-access.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database, type Transaction } from '../database/queries.js';
 import { ApiError, createValidationError } from '../http/api-error.js';

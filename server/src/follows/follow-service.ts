@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { assertNoBlock } from '../blocks/block-access.js';
 import type { Publication } from '../classes/class-jobs.js';
 import { findTeacher } from '../discovery/teacher-repository.js';
 import { ApiError } from '../http/api-error.js';
@@ -12,6 +13,7 @@ export async function followTeacher(pool: Pool, userId: string, teacherId: strin
   if (!(await findTeacher(pool, teacherId, new Date(), userId))) {
     throw new ApiError('not_found', `No teacher has teacherId ${teacherId}`);
   }
+  await assertNoBlock(pool, userId, teacherId);
   await insertFollow(pool, userId, teacherId);
 }
 

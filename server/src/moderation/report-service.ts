@@ -1,5 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
-import type { Pool } from 'pg';
+import type { Database } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../http/rate-limit.js';
 import { upsertReport } from './report-repository.js';
@@ -13,17 +13,17 @@ const REPORT_LIMIT: RateLimit = {
 };
 
 export async function createReport(
-  pool: Pool,
+  database: Database,
   reporterId: string,
   report: NewReport,
 ): Promise<void> {
-  const subject = await findSubject(pool, reporterId, report);
+  const subject = await findSubject(database, reporterId, report);
   if (!subject) {
     throw new ApiError(
       'not_found',
       `subjectId matches no ${report.subjectType} that the caller can report`,
     );
   }
-  await consumeRateLimit(pool, REPORT_LIMIT, reporterId);
-  await upsertReport(pool, reporterId, { ...report, ...subject }, new Date());
+  await consumeRateLimit(database, REPORT_LIMIT, reporterId);
+  await upsertReport(database, reporterId, { ...report, ...subject }, new Date());
 }

@@ -1,6 +1,5 @@
 import { addMinutes } from 'date-fns';
 import type { Pool } from 'pg';
-import { listUpcomingBookings } from '../account-deletion/commitment-repository.js';
 import { cancelUpcomingClasses, lockCommitments } from '../account-deletion/commitment-service.js';
 import { deleteUserSessions } from '../auth/session-repository.js';
 import { MAX_REQUEST_MINUTES } from '../auth/session-service.js';
@@ -12,6 +11,7 @@ import { enqueueJob } from '../jobs/job.js';
 import { sendUserEmailJob } from '../notifications/notification-jobs.js';
 import { getUserRoom } from '../realtime/rooms.js';
 import { lockSuspensionStatus, saveSuspendedAt } from '../users/suspension-repository.js';
+import { removeFromWaitlists } from '../waitlist/waitlist-service.js';
 import { buildReinstatementEmail, buildSuspensionEmail } from './moderation-emails.js';
 import { enforceSuspensionJob } from './moderation-jobs.js';
 
@@ -20,8 +20,8 @@ const CLASS_CANCEL_REASON = 'This teacher is no longer available on Tadasa.';
 /** The user did not choose to cancel, so their bookings are refunded after the cutoff too. */
 async function cancelCommitments(transaction: Transaction, userId: string): Promise<void> {
   const now = new Date();
-  await lockCommitments(transaction, userId);
-  const bookings = await listUpcomingBookings(transaction, userId, now);
+  const { classIds, bookings } = await lockCommitments(transaction, userId, now);
+  await removeFromWaitlists(transaction, userId, classIds);
   await applyEventToBookings(transaction, bookings, { type: 'cancelled', cause: 'student' });
   await cancelUpcomingClasses(transaction, userId, CLASS_CANCEL_REASON, now);
 }

@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { assertNoBlock } from '../blocks/block-access.js';
 import { getVisibleClass } from '../classes/class-access.js';
 import { findActiveBooking } from '../classes/class-booking-repository.js';
 import { lockClass } from '../classes/class-repository.js';
@@ -23,6 +24,7 @@ async function assertCanJoin(
   classId: string,
 ): Promise<void> {
   const yogaClass = await getVisibleClass(transaction, userId, classId);
+  await assertNoBlock(transaction, userId, yogaClass.teacherId);
   const refusal = (await findActiveBooking(transaction, classId, userId))
     ? 'already_booked'
     : findBookingRefusal(yogaClass, userId, providers, new Date());

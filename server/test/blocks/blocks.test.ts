@@ -4,6 +4,12 @@ import { createBookedClass, fetchBooking } from '../support/booking-factories.js
 import { createTestClass, fetchClass } from '../support/class-factories.js';
 import { advanceTime } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
+import {
+  createFullClass,
+  createOfferedSeat,
+  listOfferHolderIds,
+  postWaitlistEntry,
+} from '../waitlist/waitlist-factories.js';
 
 function blockUser(blocker, blockedUser) {
   return blocker.api.put(`/users/${blockedUser.id}/block`).expect(204);
@@ -59,6 +65,46 @@ describe.each([
       enrolledCount: 0,
       bookingRefusal: 'blocked',
     });
+  });
+
+  it('skips the student in an announcement', async () => {
+    const { student, teacher, yogaClass } = await createBookedClass();
+    await createBlock({ student, teacher });
+
+    await teacher.api
+      .post(`/classes/${yogaClass.id}/announcements`)
+      .send({ tempId: 'temp-1', body: 'Hello' })
+      .expect(201);
+
+    expect((await student.api.get('/me/conversations')).body.items).toEqual([]);
+  });
+
+  it("passes the student's waitlist offer to the next in line", async () => {
+    const { teacher, yogaClass, holder, nextStudent } = await createOfferedSeat();
+
+    await createBlock({ student: holder, teacher });
+
+    expect(await listOfferHolderIds(yogaClass)).toEqual([nextStudent.id]);
+  });
+
+  it('refuses a waitlist entry', async () => {
+    const [{ teacher, yogaClass }, student] = await Promise.all([
+      createFullClass(),
+      createTestStudent(),
+    ]);
+    await createBlock({ student, teacher });
+
+    expect((await postWaitlistEntry(student, yogaClass)).body.code).toBe('blocked');
+  });
+
+  it('ends following, and refuses to start it again', async () => {
+    const [teacher, student] = await Promise.all([createTestTeacher(), createTestStudent()]);
+    await student.api.put(`/teachers/${teacher.id}/follow`).expect(204);
+
+    await createBlock({ student, teacher });
+
+    expect((await student.api.put(`/teachers/${teacher.id}/follow`)).body.code).toBe('blocked');
+    expect((await student.api.get(`/teachers/${teacher.id}`)).body.isFollowed).toBe(false);
   });
 
   it('keeps an existing booking', async () => {

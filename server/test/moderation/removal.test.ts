@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createTestChat } from '../chat/chat-factories.js';
 import {
@@ -10,16 +9,10 @@ import { createTestSeries } from '../series/series-factories.js';
 import { fetchBooking } from '../support/booking-factories.js';
 import { createTestClass, fetchClass } from '../support/class-factories.js';
 import { createPaidBooking, runJobsAfter } from '../support/payment-factories.js';
+import { uploadTestPhoto } from '../support/photo-factories.js';
 import { anonymousApi, server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 import { createTestReport, removeContent, runOperatorCommand } from './moderation-factories.js';
-
-async function uploadPhoto(user) {
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
-  return (
-    await user.api.post('/photos').attach('photo', await image.jpeg().toBuffer(), 'photo.jpg')
-  ).body;
-}
 
 describe('moderate remove', () => {
   it('closes every open report of the subject', async () => {
@@ -44,7 +37,7 @@ describe('moderate remove', () => {
 
   it("clears a profile's text and deletes its photo", async () => {
     const teacher = await createTestTeacher({ bio: 'Offensive' });
-    const photo = await uploadPhoto(teacher);
+    const photo = await uploadTestPhoto(teacher);
     await teacher.api.patch('/me').send({ photoId: photo.id }).expect(200);
 
     await removeContent(await createTestStudent(), 'user', teacher);
@@ -88,7 +81,7 @@ describe('moderate remove, for a class', () => {
   it('clears its text, its custom category and its cover', async () => {
     const teacher = await createTestTeacher();
     const { body: category } = await teacher.api.post('/categories').send({ name: 'Offensive' });
-    const photo = await uploadPhoto(teacher);
+    const photo = await uploadTestPhoto(teacher);
     const texts = {
       title: 'Offensive',
       description: 'Offensive',

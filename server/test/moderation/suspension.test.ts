@@ -7,6 +7,7 @@ import { createTestClass, fetchClass } from '../support/class-factories.js';
 import { createPaidBooking, runJobsAfter } from '../support/payment-factories.js';
 import { anonymousApi, server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
+import { createOfferedSeat, listOfferHolderIds } from '../waitlist/waitlist-factories.js';
 import { runOperatorCommand } from './moderation-factories.js';
 
 async function submitSignIn({ email }) {
@@ -64,6 +65,24 @@ describe('moderate suspend', () => {
     const [teacher, student] = await Promise.all([createSuspendedTeacher(), createTestStudent()]);
 
     expect((await student.api.get(`/teachers/${teacher.id}`)).status).toBe(404);
+  });
+
+  it("hides a teacher's share pages", async () => {
+    const teacher = await createTestTeacher();
+    const yogaClass = await createTestClass(teacher);
+
+    await runOperatorCommand('suspend', teacher.id);
+
+    expect((await anonymousApi.get(`/share/teachers/${teacher.id}`)).status).toBe(404);
+    expect((await anonymousApi.get(`/share/classes/${yogaClass.id}`)).status).toBe(404);
+  });
+
+  it("passes a student's waitlist offer to the next in line", async () => {
+    const { yogaClass, holder, nextStudent } = await createOfferedSeat();
+
+    await runOperatorCommand('suspend', holder.id);
+
+    expect(await listOfferHolderIds(yogaClass)).toEqual([nextStudent.id]);
   });
 
   it("cancels and refunds a teacher's upcoming class", async () => {

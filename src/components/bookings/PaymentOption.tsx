@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radii, sizes } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
-import { ListRow } from '../common/ListRow';
+import { RadioRow } from '../common/RadioRow';
 import { APPEARANCE_BY_METHOD, type PaymentMethod } from './paymentMethods';
 
 const DESCRIPTION_BY_METHOD: Record<PaymentMethod, string> = {
@@ -21,12 +21,10 @@ export function PaymentOption({ method, isSelected, onPress }: PaymentOptionProp
   const styles = useStyles();
   return (
     <View style={[styles.option, isSelected && styles.selectedOption]}>
-      <ListRow
+      <RadioRow
         {...APPEARANCE_BY_METHOD[method]}
         description={DESCRIPTION_BY_METHOD[method]}
-        role="radio"
-        aria-checked={isSelected}
-        trailing={<View style={[styles.radio, isSelected && styles.selectedRadio]} />}
+        isSelected={isSelected}
         onPress={onPress}
       />
     </View>
@@ -47,12 +45,4 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.brand,
   },
-  radio: {
-    width: 22,
-    height: 22,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: colors.borderControl,
-  },
-  selectedRadio: { borderWidth: 7, borderColor: colors.brand },
 }));

@@ -9,6 +9,7 @@ import { GradientHeader } from '../common/GradientHeader';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { UserAvatar } from '../common/UserAvatar';
+import { SafetyMenu } from '../safety/SafetyMenu';
 
 const HEADER_TEXT_PROPS = {
   color: 'onHeader',
@@ -24,7 +25,15 @@ function describeOtherMember(conversation: Conversation): string {
   return joinDetails('Teacher', teacherProfile.homeCity?.split(',')[0]);
 }
 
-export function ConversationHeader({ conversation }: { conversation: Conversation }): ReactElement {
+interface ConversationHeaderProps {
+  conversation: Conversation;
+  onReportMessage: () => void;
+}
+
+export function ConversationHeader({
+  conversation,
+  onReportMessage,
+}: ConversationHeaderProps): ReactElement {
   const navigation = useMainNavigation();
   return (
     <GradientHeader style={styles.header}>
@@ -44,6 +53,11 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
             {describeOtherMember(conversation)}
           </AppText>
         </Column>
+        <SafetyMenu
+          user={conversation.otherMember}
+          variant="header"
+          onReportMessage={conversation.lastMessage ? onReportMessage : undefined}
+        />
       </Row>
     </GradientHeader>
   );

@@ -1,11 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ReportMessageContext } from '../../contexts/ReportMessageContext';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { createStyleHook, useTheme } from '../../theme/theme';
 import { getDeviceDate } from '../../utils/dateFormat';
 import { formatPastDay } from '../../utils/pastTime';
 import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
 import { MessageCaption } from './MessageCaption';
@@ -25,7 +27,8 @@ const PALETTE_BY_STATUS: Record<MessageStatus, { background: ColorName; foregrou
 export const MessageRow = memo(function MessageRow(message: MessageItem): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { tempId, body, status, sentAt, previousSentAt, hasCaption } = message;
+  const reportMessage = use(ReportMessageContext);
+  const { messageId, tempId, body, status, sentAt, previousSentAt, hasCaption } = message;
   const { background, foreground } = PALETTE_BY_STATUS[status];
   const isOwn = status !== 'received';
   const isFirstOfDay = !previousSentAt || getDeviceDate(sentAt) > getDeviceDate(previousSentAt);
@@ -57,6 +60,14 @@ export const MessageRow = memo(function MessageRow(message: MessageItem): ReactE
             {body}
           </AppText>
         </View>
+        {reportMessage && messageId && !isOwn && (
+          <IconButton
+            icon="flag-outline"
+            accessibilityLabel={`Report message: ${body}`}
+            variant="danger"
+            onPress={() => reportMessage(messageId, body)}
+          />
+        )}
       </Row>
       {hasCaption && <MessageCaption message={message} />}
     </Column>

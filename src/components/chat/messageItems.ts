@@ -10,6 +10,8 @@ export type MessageStatus = QueuedMessage['status'] | 'sent' | 'read' | 'receive
 interface MessageContent extends Pick<QueuedMessage, 'tempId' | 'body' | 'refusal'> {
   /** Stays the same when a queued message becomes a stored one. */
   id: string;
+  /** The server's id. A queued message has none. */
+  messageId?: string;
   status: MessageStatus;
   sentAt: string;
 }
@@ -41,6 +43,7 @@ export function buildMessageItems(
     .map((message) => ({
       ...message,
       id: `${message.senderId}:${message.tempId}`,
+      messageId: message.id,
       status: getStoredStatus(message, userId),
     }));
   const storedIds = new Set(stored.map(({ id }) => id));

@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { ReportButton } from '../safety/ReportButton';
 import { OtherDatesSection } from '../series/OtherDatesSection';
 import { CancellationSection } from './CancellationSection';
 import { CapacityCard } from './CapacityCard';
@@ -31,6 +32,9 @@ export function ClassDetailBody({ yogaClass }: { yogaClass: ClassDetail }): Reac
             message={cancelReason ?? undefined}
           />
         )}
+        {yogaClass.bookingRefusal === 'blocked' && (
+          <Notice tone="warning" title="You can’t book with this teacher" />
+        )}
         {format === 'online' && isPublished && <MeetingLinkCard meetingUrl={meetingUrl} />}
         <ScheduleCard yogaClass={yogaClass} />
         {status !== 'cancelled' && <CapacityCard yogaClass={yogaClass} />}
@@ -49,6 +53,14 @@ export function ClassDetailBody({ yogaClass }: { yogaClass: ClassDetail }): Reac
       )}
       {isPublished && priceMinor > 0 && <PaymentMethodsSection yogaClass={yogaClass} />}
       {isPublished && <CancellationSection yogaClass={yogaClass} />}
+      <ReportButton
+        label="Report this class"
+        variant="label"
+        subjectType="class"
+        subjectId={yogaClass.id}
+        author={yogaClass.teacher}
+        excerpt={yogaClass.title}
+      />
     </Column>
   );
 }

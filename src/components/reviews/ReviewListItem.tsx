@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
-import type { Review } from '../../services/api/generatedApi';
+import type { Review, UserSummary } from '../../services/api/generatedApi';
 import { formatInstant } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/textFormat';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { UserAvatar } from '../common/UserAvatar';
+import { ReportButton } from '../safety/ReportButton';
 import { DeleteReplyLink } from './DeleteReplyLink';
 import { RatingStars } from './RatingStars';
 import { ReplyLink } from './ReplyLink';
@@ -14,8 +15,10 @@ import { ReviewReply } from './ReviewReply';
 
 export const ReviewListItem = memo(function ReviewListItem({
   review,
+  teacher,
 }: {
   review: Review;
+  teacher: UserSummary | undefined;
 }): ReactElement {
   const { id, student, rating, text, reply, classTitle, createdAt } = review;
   const isTeacher = useCurrentUser().id === review.teacherId;
@@ -29,6 +32,14 @@ export const ReviewListItem = memo(function ReviewListItem({
             {joinDetails(formatInstant(createdAt, 'dayAndMonth'), classTitle)}
           </AppText>
         </Column>
+        <ReportButton
+          label={`Report review by ${student.displayName}`}
+          variant="icon"
+          subjectType="review"
+          subjectId={id}
+          author={student}
+          excerpt={text}
+        />
       </Row>
       <Column gap="sm">
         <RatingStars rating={rating} />
@@ -38,7 +49,18 @@ export const ReviewListItem = memo(function ReviewListItem({
           </AppText>
         )}
       </Column>
-      <ReviewReply reply={reply} />
+      <ReviewReply reply={reply}>
+        {teacher && (
+          <ReportButton
+            label="Report reply"
+            variant="icon"
+            subjectType="review_reply"
+            subjectId={id}
+            author={teacher}
+            excerpt={reply ?? undefined}
+          />
+        )}
+      </ReviewReply>
       {isTeacher && (
         // The list reuses this component for other reviews, which must not inherit a draft.
         <Row key={id} gap="xxl" wrap>

@@ -8,15 +8,20 @@ import { formatCount, joinDetails } from '../../utils/textFormat';
 import { LabelButton } from '../common/LabelButton';
 import { Row } from '../common/Layout';
 import { describeRating, formatAverage } from '../reviews/reviewFormat';
+import { SafetyMenu } from '../safety/SafetyMenu';
+import { UnblockButton } from '../safety/UnblockButton';
+import { useIsBlocked } from '../safety/useIsBlocked';
 import { FollowButton } from './FollowButton';
 
 export function TeacherActions({ teacher }: { teacher: Teacher }): ReactElement {
   const navigation = useMainNavigation();
   const { id: teacherId, rating } = teacher;
   const isOwnProfile = useCurrentUser().id === teacherId;
+  const isBlocked = useIsBlocked(teacherId);
   return (
     <Row gap="sm" wrap style={styles.actions}>
-      {!isOwnProfile && <FollowButton teacher={teacher} />}
+      {isBlocked && <UnblockButton user={teacher} />}
+      {!isOwnProfile && !isBlocked && <FollowButton teacher={teacher} />}
       <LabelButton
         label={
           rating
@@ -30,6 +35,7 @@ export function TeacherActions({ teacher }: { teacher: Teacher }): ReactElement 
         grow={1}
         onPress={() => navigation.push('Reviews', { teacherId })}
       />
+      {!isOwnProfile && <SafetyMenu user={teacher} variant="muted" />}
     </Row>
   );
 }

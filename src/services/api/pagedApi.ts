@@ -1,6 +1,7 @@
 import { cursorPaging, type Cursor } from './cursorPaging';
 import {
   api,
+  type BlockedUserPage,
   type BookingPage,
   type ClassPage,
   type ConversationPage,
@@ -111,6 +112,11 @@ export const pagedApi = api.injectEndpoints({
         params: { cursor, limit: MESSAGE_PAGE_SIZE },
       }),
       providesTags: ['Messages'],
+    }),
+    listBlockedUserPages: build.infiniteQuery<BlockedUserPage, undefined, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ pageParam: cursor }) => ({ url: '/me/blocks', params: { cursor } }),
+      providesTags: ['Blocks'],
     }),
     listNotificationPages: build.infiniteQuery<NotificationPage, undefined, Cursor>({
       infiniteQueryOptions: cursorPaging,

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useUnblockUserMutation, type UserSummary } from '../../services/api/generatedApi';
+import { getFirstName } from '../../utils/textFormat';
+import { LabelButton } from '../common/LabelButton';
+import { showErrorToast, showToast } from '../common/Toast';
+
+export function UnblockButton({ user }: { user: UserSummary }): ReactElement {
+  const [unblockUser, { isLoading }] = useUnblockUserMutation();
+  const firstName = getFirstName(user.displayName);
+
+  async function handlePress(): Promise<void> {
+    const { error } = await unblockUser({ userId: user.id });
+    if (error) showErrorToast(`We couldn’t unblock ${firstName}`, error);
+    else showToast('success', `${firstName} is unblocked`);
+  }
+
+  return (
+    <LabelButton
+      label="Unblock"
+      accessibilityLabel={`Unblock ${user.displayName}`}
+      variant="tint"
+      size="compact"
+      isLoading={isLoading}
+      onPress={handlePress}
+    />
+  );
+}
