@@ -44,7 +44,11 @@ export function ConversationScreen({
       <OfflineBanner detail="We’ll send when you’re back." />
       {isOnline && conversation.class && <ClassContextCard yogaClass={conversation.class} />}
       <ReportMessageContext value={isSelectingMessage ? reportMessage : null}>
-        <ConversationHistory conversationId={conversationId} otherMemberName={otherMemberName} />
+        <ConversationHistory
+          conversationId={conversationId}
+          otherMemberName={otherMemberName}
+          canSendMessage={conversation.canSendMessage}
+        />
       </ReportMessageContext>
       {isSelectingMessage ? (
         <MessageSelectionFooter onCancel={() => setIsSelectingMessage(false)} />

@@ -1,7 +1,13 @@
 import { clickButton, clickControl, fillField, openApp, test } from '../support/browserFixtures';
 import { captureScreen } from '../support/captureScreen';
 import { createTestChat } from '../support/chatFactories';
-import { getServerUrl } from '../support/testServer';
+import {
+  createTestBooking,
+  createTestClass,
+  createTestStudent,
+  createTestTeacher,
+} from '../support/factories';
+import { getServerUrl, runControlAction } from '../support/testServer';
 
 test('reporting a message and blocking its sender', async ({ page }) => {
   const chat = await createTestChat();
@@ -39,7 +45,7 @@ test('a blocked teacher with the longest name', async ({ page }) => {
   await student.api.put(`/users/${teacher.id}/block`);
   await openApp(page, student, `teachers/${teacher.id}`);
   await captureScreen(page, 'teacher-blocked', 'Unblock');
-  await clickButton(page, /^Golden Hour Hatha/);
+  await clickButton(page, /Golden Hour Hatha/);
   await captureScreen(page, 'class-blocked', 'Report this class', 1400);
   await clickButton(page, 'Back');
   await clickButton(page, 'Back');
@@ -59,7 +65,26 @@ test('the chat of a blocked user', async ({ page }) => {
   await captureScreen(page, 'conversation-unavailable', 'You can’t message this person');
 });
 
+test('a review and a reply that can be reported', async ({ page }) => {
+  const [student, teacher] = await Promise.all([createTestStudent(), createTestTeacher()]);
+  const booking = await createTestBooking(await createTestClass({ teacher }), { student });
+  await runControlAction('set-time', { time: '2027-06-13T08:00:00Z' });
+  const review = await student.api.post(`/bookings/${booking.id}/reviews`, {
+    rating: 2,
+    text: 'It started late.',
+  });
+  await teacher.api.put(`/reviews/${review.id}/reply`, {
+    text: 'Then don’t come back to my classes.',
+  });
+  await openApp(page, await createTestStudent(), `teachers/${teacher.id}`);
+  await captureScreen(page, 'teacher-safety-button', /1 review$/);
+  await clickButton(page, /1 review/);
+  await captureScreen(page, 'reviews-report', 'It started late.');
+});
+
 test('the community rules', async ({ page }) => {
+  await openApp(page);
+  await captureScreen(page, 'welcome-rules', 'Community rules');
   await page.goto(`${getServerUrl()}/community-rules`);
   await captureScreen(page, 'community-rules', 'Be kind.', 1200);
 });

@@ -14,11 +14,13 @@ import { useMarkMessagesRead } from './useMarkMessagesRead';
 interface ConversationHistoryProps {
   conversationId: string;
   otherMemberName: string;
+  canSendMessage: boolean;
 }
 
 export function ConversationHistory({
   conversationId,
   otherMemberName,
+  canSendMessage,
 }: ConversationHistoryProps): ReactElement {
   const user = useCurrentUser();
   const query = pagedApi.useListMessagePagesInfiniteQuery({ conversationId });
@@ -31,14 +33,16 @@ export function ConversationHistory({
   useMarkMessagesRead(conversationId, storedMessages);
 
   if (items.length === 0) {
+    const emptyText = canSendMessage
+      ? {
+          title: `Say hello to ${otherMemberName}`,
+          message: 'Ask about the class, what to bring or where to meet.',
+        }
+      : { title: 'No messages', message: 'This chat is closed.' };
     return (
       <ScrollContent>
         {storedMessages ? (
-          <StateView
-            illustration="lotus"
-            title={`Say hello to ${otherMemberName}`}
-            message="Ask about the class, what to bring or where to meet."
-          />
+          <StateView illustration="lotus" {...emptyText} />
         ) : (
           <QueryPlaceholder query={query} errorTitle="We couldn’t load your messages" />
         )}

@@ -14,6 +14,7 @@ const PALETTE_BY_VARIANT = {
   tint: { background: 'brandTint', foreground: 'brandForeground' },
   muted: { background: 'surfaceMuted', foreground: 'textSecondary' },
   plain: { background: 'transparent', foreground: 'brandForeground' },
+  subtle: { background: 'transparent', foreground: 'textSecondary' },
   danger: { background: 'transparent', foreground: 'dangerForeground' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

@@ -25,6 +25,6 @@ export function ReportButton({
     onPress: () => navigation.navigate('Report', subject),
   } as const;
   if (variant === 'icon')
-    return <IconButton {...buttonProps} accessibilityLabel={label} variant="plain" />;
+    return <IconButton {...buttonProps} accessibilityLabel={label} variant="subtle" />;
   return <LabelButton {...buttonProps} label={label} variant="text" size="compact" />;
 }

@@ -92,7 +92,7 @@ export function ReportForm({ subject, onSent }: ReportFormProps): ReactElement {
           control={form.control}
           name="details"
           label="Details (optional)"
-          hint={`${getFirstName(author.displayName)} won’t know who reported this.`}
+          hint={`We won’t tell ${getFirstName(author.displayName)} who reported this.`}
           multiline
           characterLimit={MAX_DETAILS_LENGTH}
         />

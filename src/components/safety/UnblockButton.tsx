@@ -4,7 +4,7 @@ import { getFirstName } from '../../utils/textFormat';
 import { LabelButton } from '../common/LabelButton';
 import { showErrorToast, showToast } from '../common/Toast';
 
-export function UnblockButton({ user }: { user: UserSummary }): ReactElement {
+export function UnblockButton({ user, grow }: { user: UserSummary; grow?: number }): ReactElement {
   const [unblockUser, { isLoading }] = useUnblockUserMutation();
   const firstName = getFirstName(user.displayName);
 
@@ -20,6 +20,7 @@ export function UnblockButton({ user }: { user: UserSummary }): ReactElement {
       accessibilityLabel={`Unblock ${user.displayName}`}
       variant="tint"
       size="compact"
+      grow={grow}
       isLoading={isLoading}
       onPress={handlePress}
     />

@@ -20,8 +20,6 @@ export function TeacherActions({ teacher }: { teacher: Teacher }): ReactElement 
   const isBlocked = useIsBlocked(teacherId);
   return (
     <Row gap="sm" wrap style={styles.actions}>
-      {isBlocked && <UnblockButton user={teacher} />}
-      {!isOwnProfile && !isBlocked && <FollowButton teacher={teacher} />}
       <LabelButton
         label={
           rating
@@ -35,9 +33,21 @@ export function TeacherActions({ teacher }: { teacher: Teacher }): ReactElement 
         grow={1}
         onPress={() => navigation.push('Reviews', { teacherId })}
       />
-      {!isOwnProfile && <SafetyMenu user={teacher} variant="muted" />}
+      {!isOwnProfile && (
+        <Row gap="sm" style={styles.relationshipActions}>
+          {isBlocked ? (
+            <UnblockButton user={teacher} grow={1} />
+          ) : (
+            <FollowButton teacher={teacher} />
+          )}
+          <SafetyMenu user={teacher} variant="muted" />
+        </Row>
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginTop: spacing.md } });
+const styles = StyleSheet.create({
+  actions: { marginTop: spacing.md },
+  relationshipActions: { flexGrow: 1 },
+});

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -sizes.screenPadding,
     paddingBottom: CARD_OVERLAP + spacing.lg,
   },
-  name: { marginTop: spacing.xs },
+  name: { maxWidth: '100%', marginTop: spacing.xs },
   statistics: {
     marginTop: -CARD_OVERLAP,
     paddingVertical: spacing.md,
