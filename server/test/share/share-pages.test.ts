@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { coverArtNameSchema } from '../../src/share/cover-art.js';
+import { createBookedClass } from '../support/booking-factories.js';
 import {
   createTestClass,
   createTestDraft,
@@ -47,6 +48,14 @@ describe('GET /share/classes/{classId}', () => {
 
     expect(page).toContain('This class was cancelled');
     expect(page).not.toContain('I have the flu');
+  });
+
+  it('returns 404 once the teacher has deleted the account', async () => {
+    const { teacher, yogaClass } = await createBookedClass();
+
+    await teacher.api.delete('/me').expect(204);
+
+    expect(await fetchPage(`classes/${yogaClass.id}`, 404)).not.toContain(yogaClass.title);
   });
 
   it('returns the same 404 page for a draft, an unknown id and a truncated id', async () => {
