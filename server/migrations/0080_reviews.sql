@@ -18,6 +18,12 @@ CREATE TABLE teacher_ratings (
   teacher_id uuid PRIMARY KEY REFERENCES users,
   review_count integer NOT NULL,
   rating_sum integer NOT NULL,
+  -- A TeacherRating, or NULL with no review. It is stored because every row of a class list reads it.
+  -- A generated column cannot call json_build_object.
+  rating json GENERATED ALWAYS AS ((
+    '{"average":' || trunc(rating_sum::numeric / nullif(review_count, 0), 3)::text
+      || ',"count":' || review_count::text || '}'
+  )::json) STORED,
   CHECK (rating_sum BETWEEN review_count AND review_count * 5)
 );
 

@@ -88,6 +88,7 @@ export const FEATURED_CLASSES: DemoClass[] = [
     priceMinor: 1600,
     dates: [
       { dayOffset: -21, enrolledCount: 9, demoBooking: 'attended' },
+      { dayOffset: -14, enrolledCount: 11, demoBooking: 'attended' },
       { dayOffset: 0, enrolledCount: 10, demoBooking: 'confirmed' },
       { dayOffset: 7, enrolledCount: 5 },
       { dayOffset: 14, enrolledCount: 2 },

@@ -5,7 +5,7 @@ import type { DemoContext } from './insert-demo-users.js';
 
 /** The demo student has not reviewed later classes, and so has a review to write. */
 const LAST_REVIEWED_DAY_OFFSET = -6;
-const STUDENTS_PER_REVIEW = 5;
+const STUDENTS_PER_REVIEW = 3;
 const REVIEW_DELAY_HOURS = 4;
 
 const REVIEWS = [

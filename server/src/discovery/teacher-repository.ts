@@ -3,6 +3,23 @@ import { buildTeacherRatingSql } from '../users/teacher-rating.js';
 import type { Teacher } from './teacher-schemas.js';
 
 /** A user who has turned off "I teach" keeps the profile that their past classes link to. */
+const HAS_TEACHER_PROFILE_CONDITION = `
+  users.deleted_at IS NULL
+  AND users.suspended_at IS NULL
+  AND (
+    users.is_teacher
+    OR EXISTS (SELECT FROM classes WHERE teacher_id = $1 AND status <> 'draft')
+  )`;
+
+export async function hasTeacherProfile(database: Database, userId: string): Promise<boolean> {
+  const row = await queryOptionalRow(
+    database,
+    `SELECT id FROM users WHERE id = $1 AND ${HAS_TEACHER_PROFILE_CONDITION}`,
+    [userId],
+  );
+  return row !== null;
+}
+
 export function findTeacher(
   database: Database,
   teacherId: string,
@@ -41,13 +58,7 @@ export function findTeacher(
        ) AS "studentsServedCount"
      FROM users
      JOIN teacher_profiles ON teacher_profiles.user_id = users.id
-     WHERE users.id = $1
-       AND users.deleted_at IS NULL
-       AND users.suspended_at IS NULL
-       AND (
-         users.is_teacher
-         OR EXISTS (SELECT FROM classes WHERE teacher_id = $1 AND status <> 'draft')
-       )`,
+     WHERE users.id = $1 AND ${HAS_TEACHER_PROFILE_CONDITION}`,
     [teacherId, now, viewerId],
   );
 }

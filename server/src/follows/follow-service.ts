@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { assertNoBlock } from '../blocks/block-access.js';
 import type { Publication } from '../classes/class-jobs.js';
-import { findTeacher } from '../discovery/teacher-repository.js';
+import { hasTeacherProfile } from '../discovery/teacher-repository.js';
 import { ApiError } from '../http/api-error.js';
 import { createNotifications } from '../notifications/create-notifications.js';
 import { insertFollow, listUnnotifiedFollowers } from './follow-repository.js';
@@ -10,7 +10,7 @@ const NOTIFICATION_BATCH_SIZE = 500;
 
 export async function followTeacher(pool: Pool, userId: string, teacherId: string): Promise<void> {
   if (teacherId === userId) throw new ApiError('forbidden', "teacherId is the caller's own id");
-  if (!(await findTeacher(pool, teacherId, new Date(), userId))) {
+  if (!(await hasTeacherProfile(pool, teacherId))) {
     throw new ApiError('not_found', `No teacher has teacherId ${teacherId}`);
   }
   await assertNoBlock(pool, userId, teacherId);
