@@ -69,7 +69,7 @@ describe('reviews', () => {
   it('shows the edited text when the review is opened again', async () => {
     await openPastBookings(await createReviewedBooking());
     await pressButton('You rated 4: Golden Hour Hatha');
-    await enterText('Your words (optional)', 'Calm and clear.');
+    await enterText('Comment (optional)', 'Calm and clear.');
     await pressButton('Save review');
     await screen.findByText('Review updated');
 

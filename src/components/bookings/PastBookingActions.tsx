@@ -25,7 +25,7 @@ export function PastBookingActions({ booking }: { booking: Booking }): ReactElem
           label={reviewLabel}
           accessibilityLabel={`${reviewLabel}: ${title}`}
           icon={review ? 'star' : 'star-outline'}
-          variant="outline"
+          variant="tint"
           size="compact"
           grow={1}
           onPress={() => navigation.navigate('WriteReview', { bookingId: booking.id })}
@@ -34,6 +34,7 @@ export function PastBookingActions({ booking }: { booking: Booking }): ReactElem
       {canBookAgain && (
         <LabelButton
           label="Book again"
+          icon="repeat"
           accessibilityLabel={`Book again: ${title}`}
           variant="tint"
           size="compact"

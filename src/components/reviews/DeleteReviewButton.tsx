@@ -19,7 +19,7 @@ export function DeleteReviewButton({ reviewId, onDeleted }: DeleteReviewButtonPr
         {...sheetProps}
         icon="trash-outline"
         title="Delete your review?"
-        message="Your stars, your words and any reply leave the teacher’s profile."
+        message="It’s removed from the teacher’s profile, along with any reply."
         confirmLabel="Yes, delete it"
         dismissLabel="Keep review"
       />

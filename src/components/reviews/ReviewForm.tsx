@@ -72,7 +72,7 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
           <FormTextField
             control={form.control}
             name="text"
-            label="Your words (optional)"
+            label="Comment (optional)"
             hint={`Shown on ${getFirstName(booking.class.teacher.displayName)}’s profile with your name and photo.`}
             multiline
             characterLimit={MAX_REVIEW_LENGTH}
