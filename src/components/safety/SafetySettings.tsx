@@ -18,7 +18,7 @@ export function SafetySettings(): ReactElement {
           onPress={() => navigation.navigate('BlockedUsers')}
         />
         <ListRow
-          icon="heart-outline"
+          icon="people-outline"
           title="Community rules"
           description="How we treat each other"
           onPress={openCommunityRules}
