@@ -4,7 +4,11 @@ import type { SheetProps } from './BottomSheet';
 
 interface Confirmation {
   openSheet: () => void;
-  sheetProps: SheetProps & { isLoading: boolean; error?: RequestError; onConfirm: () => void };
+  sheetProps: SheetProps & {
+    isLoading: boolean;
+    error?: RequestError;
+    onConfirm: () => Promise<void>;
+  };
 }
 
 /** The state of a ConfirmSheet that sends one request. The sheet stays open when it fails. */

@@ -28,7 +28,7 @@ export function TeacherActions({ teacher }: { teacher: Teacher }): ReactElement 
         }
         accessibilityLabel={rating ? describeRating(rating) : undefined}
         icon={rating ? 'star' : 'star-outline'}
-        variant="outline"
+        variant="tint"
         size="compact"
         grow={1}
         onPress={() => navigation.push('Reviews', { teacherId })}
