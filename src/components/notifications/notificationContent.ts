@@ -122,7 +122,7 @@ function describeClassChanges({ class: yogaClass, details }: BookingNotification
 }
 
 function describeForStudent(notification: BookingNotification): string {
-  const { class: yogaClass, booking } = notification;
+  const { class: yogaClass } = notification;
   const { title, teacher, startsAt } = yogaClass;
   const teacherName = getFirstName(teacher.displayName);
   switch (notification.type) {
