@@ -1,6 +1,7 @@
 import { createPool, DEFAULT_POOL_SIZE } from './database/pool.js';
 import { jobHandlers } from './job-handlers.js';
 import { runJobs, RUNNER_COUNT } from './jobs/job-runner.js';
+import { pollNotificationOutbox } from './notifications/notification-outbox.js';
 import { startServer, type ServerOptions } from './server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -23,12 +24,13 @@ export async function runService(options: ServerOptions): Promise<void> {
     jobHandlers,
     jobController.signal,
   );
+  const outboxStopped = pollNotificationOutbox(jobPool, jobController.signal, logger);
   logger.info({ url: server.url }, 'server started');
 
   const signal = await waitForShutdownSignal();
   logger.info({ signal }, 'server stopping');
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   jobController.abort();
-  await jobsStopped;
+  await Promise.all([jobsStopped, outboxStopped]);
   await Promise.all([server.stop(), jobPool.end()]);
 }

@@ -5,10 +5,7 @@ import {
   createNotifications,
   type NewNotification,
 } from '../../src/notifications/create-notifications.js';
-import {
-  deliverNotificationJob,
-  sendUserEmailJob,
-} from '../../src/notifications/notification-jobs.js';
+import { sendUserEmailJob } from '../../src/notifications/notification-jobs.js';
 import type { InsertedClass } from './insert-demo-class.js';
 import type { DemoContext } from './insert-demo-users.js';
 
@@ -65,11 +62,12 @@ export async function insertDemoNotifications(
     'UPDATE notifications SET read = true WHERE created_at < $1',
     [subHours(now, MAX_UNREAD_AGE_HOURS)],
   );
+  await executeStatement(transaction, 'DELETE FROM notification_outbox');
   await executeStatement(
     transaction,
     `SELECT FROM graphile_worker.complete_jobs(
-       ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier IN ($1, $2))
+       ARRAY(SELECT id FROM graphile_worker.jobs WHERE task_identifier = $1)
      )`,
-    [deliverNotificationJob.name, sendUserEmailJob.name],
+    [sendUserEmailJob.name],
   );
 }

@@ -7,7 +7,6 @@ import {
   type Database,
   type Transaction,
 } from '../database/queries.js';
-import { deliverNotificationJob } from '../notifications/notification-jobs.js';
 import { expirePendingBookingJob } from './booking-jobs.js';
 import type { BookingRow } from './booking-repository.js';
 
@@ -55,13 +54,13 @@ export function reserveSeat(
        SELECT teacher_id, 'booking_new', id, class_id, id, '{}', created_at
        FROM seat, booking
        WHERE status = 'confirmed'
-       RETURNING id, created_at
+       RETURNING id
+     ),
+     outbox_row AS (
+       INSERT INTO notification_outbox (notification_id) SELECT id FROM notification
      ),
      job AS (
-       SELECT graphile_worker.add_job($11, json_build_object('notificationId', id), run_at => created_at)
-       FROM notification
-       UNION ALL
-       SELECT graphile_worker.add_job($12, json_build_object('bookingId', id), run_at => $13)
+       SELECT graphile_worker.add_job($11, json_build_object('bookingId', id), run_at => $12)
        FROM booking
        WHERE status = 'pending_payment'
      )
@@ -82,7 +81,6 @@ export function reserveSeat(
       booking.amountMinor,
       booking.currency,
       booking.createdAt,
-      deliverNotificationJob.name,
       expirePendingBookingJob.name,
       getPaymentDeadline(booking.createdAt),
     ],

@@ -1,5 +1,4 @@
 import { executeStatement, type Database } from '../database/queries.js';
-import { deliverNotificationJob } from './notification-jobs.js';
 import type { NotificationDetails } from './notification-schemas.js';
 
 type Details<Key extends keyof NotificationDetails> = Required<Pick<NotificationDetails, Key>>;
@@ -39,7 +38,7 @@ function getRefId(notification: NewNotification): string {
 }
 
 /**
- * Stores the notifications and a delivery job for each in one statement, which commits or rolls
+ * Stores the notifications and their outbox rows in one statement, which commits or rolls
  * back with `database`. A `message` notification replaces the previous one of its conversation.
  */
 export async function createNotifications(
@@ -65,16 +64,10 @@ export async function createNotifications(
        )
        ON CONFLICT (user_id, ref_id) WHERE type = 'message'
        DO UPDATE SET message_id = excluded.message_id, read = false, created_at = excluded.created_at
-       RETURNING id, created_at
-     ),
-     job_specs AS (
-       SELECT $3::text AS identifier, json_build_object('notificationId', id) AS payload, created_at AS run_at
-       FROM inserted
+       RETURNING id
      )
-     SELECT count(*)
-     FROM graphile_worker.add_jobs(
-       ARRAY(SELECT json_populate_record(NULL::graphile_worker.job_spec, to_json(job_specs)) FROM job_specs)
-     )`,
-    [JSON.stringify(rows), now, deliverNotificationJob.name],
+     INSERT INTO notification_outbox (notification_id)
+     SELECT id FROM inserted`,
+    [JSON.stringify(rows), now],
   );
 }

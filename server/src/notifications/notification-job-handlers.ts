@@ -1,10 +1,19 @@
 import type { AppContext } from '../context.js';
-import { defineJobHandler } from '../jobs/job.js';
+import { defineJobHandler, enqueueJob } from '../jobs/job.js';
 import { getUserRoom } from '../realtime/rooms.js';
-import { deliverNotificationJob, sendUserEmailJob, type UserEmail } from './notification-jobs.js';
-import { findNotification } from './notification-repository.js';
-import type { NotificationSettings, NotificationType } from './notification-schemas.js';
-import { findEmailAddress, getNotificationSettings } from './recipient-repository.js';
+import {
+  deliverNotificationsJob,
+  retryPushJob,
+  sendUserEmailJob,
+  type UserEmail,
+} from './notification-jobs.js';
+import { listNotificationsById } from './notification-repository.js';
+import type {
+  Notification,
+  NotificationSettings,
+  NotificationType,
+} from './notification-schemas.js';
+import { findEmailAddress, getChangedSettingsByUserId } from './recipient-repository.js';
 
 /** The toggle that mutes each type's push. */
 const CATEGORY_BY_NOTIFICATION_TYPE: Record<NotificationType, keyof NotificationSettings> = {
@@ -22,18 +31,46 @@ const CATEGORY_BY_NOTIFICATION_TYPE: Record<NotificationType, keyof Notification
   class_published: 'newClasses',
 };
 
-async function deliverNotification(
-  { pool, pushGateway, socketServer }: AppContext,
+async function listPushes(
+  { pool }: AppContext,
+  notifications: Notification[],
+): Promise<Notification[]> {
+  const userIds = notifications.map(({ userId }) => userId);
+  const settingsByUserId = await getChangedSettingsByUserId(pool, userIds);
+  return notifications.filter(({ userId, type, read }) => {
+    const isMuted = settingsByUserId.get(userId)?.[CATEGORY_BY_NOTIFICATION_TYPE[type]] === false;
+    return !read && !isMuted;
+  });
+}
+
+async function deliverNotifications(
+  context: AppContext,
+  { notificationIds }: { notificationIds: string[] },
+): Promise<void> {
+  const { pool, pushGateway, socketServer, logger } = context;
+  const notifications = await listNotificationsById(pool, notificationIds);
+  const pushes = await listPushes(context, notifications);
+  for (const notification of notifications) {
+    socketServer.to(getUserRoom(notification.userId)).emit('notification:new', notification);
+  }
+  for (const { id: notificationId, userId, type, refId } of pushes) {
+    try {
+      await pushGateway.send(userId, type, refId);
+    } catch (error) {
+      // Retrying this job would repeat the rest of its batch.
+      logger.warn({ err: error, notificationId }, 'push was not sent');
+      await enqueueJob(pool, retryPushJob, { notificationId });
+    }
+  }
+}
+
+async function retryPush(
+  context: AppContext,
   { notificationId }: { notificationId: string },
 ): Promise<void> {
-  const notification = await findNotification(pool, notificationId);
-  if (!notification) return;
-  const { userId, type, refId, read } = notification;
-  socketServer.to(getUserRoom(userId)).emit('notification:new', notification);
-  if (read) return;
-
-  const settings = await getNotificationSettings(pool, userId);
-  if (settings[CATEGORY_BY_NOTIFICATION_TYPE[type]]) await pushGateway.send(userId, type, refId);
+  const notifications = await listNotificationsById(context.pool, [notificationId]);
+  const [push] = await listPushes(context, notifications);
+  if (push) await context.pushGateway.send(push.userId, push.type, push.refId);
 }
 
 async function sendUserEmail(
@@ -45,6 +82,7 @@ async function sendUserEmail(
 }
 
 export const notificationJobHandlers = [
-  defineJobHandler(deliverNotificationJob, deliverNotification),
+  defineJobHandler(deliverNotificationsJob, deliverNotifications),
+  defineJobHandler(retryPushJob, retryPush),
   defineJobHandler(sendUserEmailJob, sendUserEmail, 'smtp'),
 ];

@@ -2,8 +2,13 @@ import { z } from 'zod';
 import { idSchema } from '../http/field-schemas.js';
 import type { Job } from '../jobs/job.js';
 
-export const deliverNotificationJob: Job<{ notificationId: string }> = {
-  name: 'deliverNotification',
+export const deliverNotificationsJob: Job<{ notificationIds: string[] }> = {
+  name: 'deliverNotifications',
+  payloadSchema: z.object({ notificationIds: z.array(idSchema) }),
+};
+
+export const retryPushJob: Job<{ notificationId: string }> = {
+  name: 'retryPush',
   payloadSchema: z.object({ notificationId: idSchema }),
 };
 

@@ -1,10 +1,4 @@
-import {
-  executeStatement,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-  type Database,
-} from '../database/queries.js';
+import { executeStatement, queryRow, queryRows, type Database } from '../database/queries.js';
 import { createPage, type Page, type PageQuery } from '../http/pagination.js';
 import { buildUserSummarySql } from '../users/user-summary-sql.js';
 import type { Notification, UnreadCount } from './notification-schemas.js';
@@ -55,11 +49,16 @@ const SELECT_NOTIFICATIONS = `
     ) AS message
   FROM notifications`;
 
-export function findNotification(
+/** In the order of `notificationIds`, without those that have been deleted. */
+export function listNotificationsById(
   database: Database,
-  notificationId: string,
-): Promise<Notification | null> {
-  return queryOptionalRow(database, `${SELECT_NOTIFICATIONS} WHERE id = $1`, [notificationId]);
+  notificationIds: string[],
+): Promise<Notification[]> {
+  return queryRows(
+    database,
+    `${SELECT_NOTIFICATIONS} WHERE id = ANY($1) ORDER BY array_position($1, id)`,
+    [notificationIds],
+  );
 }
 
 export async function listNotifications(

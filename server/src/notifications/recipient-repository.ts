@@ -1,10 +1,5 @@
 import type { Session } from '../auth/session-service.js';
-import {
-  executeStatement,
-  queryOptionalRow,
-  queryRow,
-  type Database,
-} from '../database/queries.js';
+import { executeStatement, queryRow, queryRows, type Database } from '../database/queries.js';
 import type { DeviceToken, NotificationSettings } from './notification-schemas.js';
 
 const DEFAULT_SETTINGS: NotificationSettings = {
@@ -17,16 +12,26 @@ const DEFAULT_SETTINGS: NotificationSettings = {
 
 const SETTINGS_COLUMNS = 'bookings, payments, messages, reminders, new_classes AS "newClasses"';
 
+/** A user who has changed no setting has no entry. */
+export async function getChangedSettingsByUserId(
+  database: Database,
+  userIds: string[],
+): Promise<Map<string, NotificationSettings>> {
+  const rows = await queryRows<NotificationSettings & { userId: string }>(
+    database,
+    `SELECT user_id AS "userId", ${SETTINGS_COLUMNS}
+     FROM notification_settings
+     WHERE user_id = ANY($1)`,
+    [userIds],
+  );
+  return new Map(rows.map(({ userId, ...settings }) => [userId, settings]));
+}
+
 export async function getNotificationSettings(
   database: Database,
   userId: string,
 ): Promise<NotificationSettings> {
-  const settings = await queryOptionalRow<NotificationSettings>(
-    database,
-    `SELECT ${SETTINGS_COLUMNS} FROM notification_settings WHERE user_id = $1`,
-    [userId],
-  );
-  return settings ?? DEFAULT_SETTINGS;
+  return (await getChangedSettingsByUserId(database, [userId])).get(userId) ?? DEFAULT_SETTINGS;
 }
 
 export function updateNotificationSettings(

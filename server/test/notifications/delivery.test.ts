@@ -54,7 +54,10 @@ describe('push delivery', () => {
       { type: 'payment_failed', ...references },
       { type: 'payment_received', ...references },
     ]);
-    vi.spyOn(server.context.pushGateway, 'send').mockRejectedValueOnce(new Error('timeout'));
+    const sendPush = server.context.pushGateway.send;
+    vi.spyOn(server.context.pushGateway, 'send')
+      .mockImplementationOnce(sendPush)
+      .mockRejectedValueOnce(new Error('timeout'));
 
     await server.runDueJobs();
     advanceTime({ minutes: 1 });

@@ -4,6 +4,7 @@ import { jobHandlers } from '../../src/job-handlers.js';
 import { createRunnerOptions } from '../../src/jobs/job-runner.js';
 import { createLogger } from '../../src/logger.js';
 import type { Email } from '../../src/mail/mailer.js';
+import { enqueueOutboxBatch } from '../../src/notifications/notification-outbox.js';
 import { createPaymentProviders } from '../../src/payments/payment-config.js';
 import { startServer, type ServerOptions } from '../../src/server.js';
 import { startFakeProvider } from '../fake-provider/start-fake-provider.js';
@@ -46,7 +47,11 @@ export async function startTestServer(databaseUrl: string, options: Partial<Serv
     sentEmails,
     sentPushes,
     registeredTokens,
-    runDueJobs: () => runOnce(createRunnerOptions(server.context, jobHandlers)),
+    async runDueJobs() {
+      do {
+        await runOnce(createRunnerOptions(server.context, jobHandlers));
+      } while ((await enqueueOutboxBatch(server.context.pool)) > 0);
+    },
     async resetState() {
       sentEmails.length = 0;
       sentPushes.length = 0;
