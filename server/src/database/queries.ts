@@ -1,8 +1,10 @@
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import pg, { type Pool, type PoolClient, type QueryResultRow } from 'pg';
 
 /** A client between BEGIN and COMMIT. A function that takes row locks requires one. */
 export type Transaction = PoolClient;
 export type Database = Pool | Transaction;
+
+const DEADLOCK_ERROR_CODE = '40P01';
 
 const statementNamesBySql = new Map<string, string>();
 
@@ -65,8 +67,7 @@ export async function executeStatement(
   return result.rowCount ?? 0;
 }
 
-/** `operation` must query through `transaction` only: a second pool client can deadlock the pool. */
-export async function runInTransaction<Result>(
+async function attemptTransaction<Result>(
   pool: Pool,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
@@ -81,5 +82,21 @@ export async function runInTransaction<Result>(
     throw error;
   } finally {
     client.release();
+  }
+}
+
+/**
+ * `operation` must act through `transaction` only. A second pool client can exhaust the pool, and
+ * `operation` runs again when PostgreSQL aborts it to end a deadlock.
+ */
+export async function runInTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await attemptTransaction(pool, operation);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== DEADLOCK_ERROR_CODE) throw error;
+    return attemptTransaction(pool, operation);
   }
 }
