@@ -39,7 +39,7 @@ function restorePayment({ stripe, paypal }: FakeProvider, payment: CapturedPayme
 }
 
 /** The fake keeps its state in memory. This gives it the accounts and captures of the database. */
-async function restoreState(provider: FakeProvider, pool: Pool): Promise<void> {
+export async function restoreProviderState(provider: FakeProvider, pool: Pool): Promise<void> {
   const accounts = await queryRows<{ id: string; isReady: boolean }>(
     pool,
     `SELECT stripe_account_id AS id, stripe_ready AS "isReady"
@@ -70,6 +70,6 @@ export async function startDevPaymentProvider(
     },
   );
   provider.webhooks.serverUrl = `http://${HOST}:${PORT}`;
-  await restoreState(provider, pool);
+  await restoreProviderState(provider, pool);
   return provider;
 }
