@@ -39,6 +39,8 @@ describe('an external service that hangs', () => {
         createSoldOutClass(1, 'paypal'),
         START_BY_SERVICE[service](),
       ]);
+      // A refund's webhook could still be running in this process when the next test starts.
+      server.provider.webhooks.isPaused = true;
       await cardClass.cancelClass();
       await waitForValue(() => hangingCalls.length, RUNNER_CONCURRENCY);
 

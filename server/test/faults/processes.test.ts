@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { jobHandlers } from '../../src/job-handlers.js';
 import { RUNNER_CONCURRENCY } from '../../src/jobs/job-runner.js';
 import { fetchClass } from '../support/class-factories.js';
-import { PROCESS_APPLICATION_NAME, startServerProcess } from '../support/server-process.js';
+import { APPLICATION_NAME_PREFIX, startServerProcess } from '../support/server-process.js';
 import { advanceTime, server } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
 import {
@@ -54,8 +54,8 @@ async function terminateConnectionsAt(thresholds: number[], countRowsDone) {
     await server.pool.query(
       `SELECT pg_terminate_backend(pid)
        FROM pg_stat_activity
-       WHERE datname = current_database() AND application_name = $1`,
-      [PROCESS_APPLICATION_NAME],
+       WHERE datname = current_database() AND starts_with(application_name, $1)`,
+      [APPLICATION_NAME_PREFIX],
     );
   }
 }
