@@ -126,6 +126,7 @@ export function EnrollmentsScreen({
         </StickyFooter>
       )}
       <CancelClassSheet
+        key={classId}
         yogaClass={yogaClass}
         isVisible={isCancelVisible}
         onClose={() => setIsCancelVisible(false)}

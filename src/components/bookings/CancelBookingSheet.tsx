@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useCancelBookingMutation, type BookingSummary } from '../../services/api/generatedApi';
-import type { SheetProps } from '../common/BottomSheet';
+import type { SheetProps, SheetResult } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { showToast } from '../common/Toast';
 
@@ -14,34 +14,25 @@ function describeCancellation({ paymentMethod, paymentStatus }: BookingSummary):
 
 export function CancelBookingSheet({
   booking,
-  isVisible,
-  onClose,
+  ...sheetProps
 }: SheetProps & { booking: BookingSummary }): ReactElement {
-  const [cancelBooking, { isLoading, error, reset }] = useCancelBookingMutation();
+  const [cancelBooking] = useCancelBookingMutation();
 
-  function closeSheet(): void {
-    reset();
-    onClose();
-  }
-
-  async function confirmCancellation(): Promise<void> {
-    const result = await cancelBooking({ bookingId: booking.id });
-    if (result.error) return;
-    onClose();
+  async function confirmCancellation(): Promise<SheetResult> {
+    const { error } = await cancelBooking({ bookingId: booking.id });
+    if (error) return error;
     showToast('success', 'Booking cancelled');
   }
 
   return (
     <ConfirmSheet
-      isVisible={isVisible}
-      onClose={closeSheet}
+      {...sheetProps}
       icon="close-circle-outline"
       title="Cancel this booking?"
       message={describeCancellation(booking)}
       confirmLabel="Yes, cancel it"
       dismissLabel="Keep my spot"
-      isLoading={isLoading}
-      error={error}
+
       onConfirm={confirmCancellation}
     />
   );

@@ -12,7 +12,7 @@ interface UnsentMessageButtonProps {
 /** Retries a failed message, or deletes a refused one. */
 export function UnsentMessageButton({ tempId, status }: UnsentMessageButtonProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (status === 'failed') {
     return (
       <IconButton
@@ -29,17 +29,17 @@ export function UnsentMessageButton({ tempId, status }: UnsentMessageButtonProps
         icon="trash-outline"
         accessibilityLabel="Delete unsent message"
         variant="danger"
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
         icon="trash-outline"
         title="Delete this message?"
         message="It wasn’t sent, so only you can see it."
         confirmLabel="Delete message"
         dismissLabel="Keep it"
-        onConfirm={() => dispatch(messageDequeued(tempId))}
+        onConfirm={() => void dispatch(messageDequeued(tempId))}
       />
     </>
   );

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import type { RequestError } from '../../services/api/errorMessages';
 import { useCreateCategoryMutation, useListCategoriesQuery } from '../../services/api/generatedApi';
 import { AppText } from '../common/AppText';
-import { BottomSheet } from '../common/BottomSheet';
+import type { SheetResult } from '../common/BottomSheet';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { ErrorText } from '../common/ErrorText';
 import { Column, Row } from '../common/Layout';
-import { SingleFieldForm } from '../form/SingleFieldForm';
+import { SingleFieldSheet } from '../form/SingleFieldSheet';
 import { createTextSchema } from '../form/textSchema';
 import { useClassField } from './useClassField';
 
@@ -24,11 +23,10 @@ export function CategoryField(): ReactElement {
   if (selectedCategory && !categories.some(({ id }) => id === selectedCategory.id))
     categories.push(selectedCategory);
 
-  async function addCategory(name: string): Promise<RequestError | undefined> {
+  async function addCategory(name: string): Promise<SheetResult> {
     const result = await createCategory({ body: { name } });
     if (result.error) return result.error;
     onChange(result.data);
-    setIsSheetVisible(false);
   }
 
   return (
@@ -53,18 +51,15 @@ export function CategoryField(): ReactElement {
         <ChoiceChip label="New category" icon="add" onPress={() => setIsSheetVisible(true)} />
       </Row>
       <ErrorText message={error} />
-      <BottomSheet
+      <SingleFieldSheet
         title="New category"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-      >
-        <SingleFieldForm
-          field={{ label: 'Category name', autoCapitalize: 'words' }}
-          schema={categoryNameSchema}
-          submitLabel="Add category"
-          onSubmit={addCategory}
-        />
-      </BottomSheet>
+        field={{ label: 'Category name', autoCapitalize: 'words' }}
+        schema={categoryNameSchema}
+        submitLabel="Add category"
+        onSubmit={addCategory}
+      />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useDeleteClassMutation } from '../../services/api/generatedApi';
+import type { SheetResult } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { LabelButton } from '../common/LabelButton';
 
@@ -9,13 +10,12 @@ interface DeleteDraftButtonProps {
 }
 
 export function DeleteDraftButton({ classId, onDeleted }: DeleteDraftButtonProps): ReactElement {
-  const [deleteClass, { isLoading, error }] = useDeleteClassMutation();
+  const [deleteClass] = useDeleteClassMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  async function deleteDraft(): Promise<void> {
-    const result = await deleteClass({ classId });
-    if (result.error) return;
-    setIsSheetVisible(false);
+  async function deleteDraft(): Promise<SheetResult> {
+    const { error } = await deleteClass({ classId });
+    if (error) return error;
     onDeleted();
   }
 
@@ -35,8 +35,7 @@ export function DeleteDraftButton({ classId, onDeleted }: DeleteDraftButtonProps
         message="It can’t be undone."
         confirmLabel="Yes, delete it"
         dismissLabel="Keep draft"
-        isLoading={isLoading}
-        error={error}
+
         onConfirm={deleteDraft}
       />
     </>

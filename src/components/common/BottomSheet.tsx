@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { RevealErrorContext } from '../../contexts/RevealErrorContext';
+import type { RequestError } from '../../services/api/errorMessages';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createStyleHook, useTheme } from '../../theme/theme';
 import { AppText } from './AppText';
@@ -14,9 +15,12 @@ let closingSheetCount = 0;
 
 export interface SheetProps {
   isVisible: boolean;
-  /** Called when the user dismisses the sheet. */
+  /** Called when the user dismisses the sheet, or its action succeeds. */
   onClose: () => void;
 }
+
+/** What a sheet's action returns. An error keeps the sheet open, which shows it. */
+export type SheetResult = RequestError | undefined;
 
 interface BottomSheetProps extends SheetProps {
   title?: string;

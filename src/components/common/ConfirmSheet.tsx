@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { getErrorMessage, type RequestError } from '../../services/api/errorMessages';
 import { AppText } from './AppText';
-import { BottomSheet, type SheetProps } from './BottomSheet';
+import { BottomSheet, type SheetProps, type SheetResult } from './BottomSheet';
 import { ErrorText } from './ErrorText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -14,9 +14,8 @@ interface ConfirmSheetProps extends SheetProps {
   message: string;
   confirmLabel: string;
   dismissLabel: string;
-  onConfirm: () => void;
-  isLoading?: boolean;
-  error?: RequestError;
+  onConfirm: () => SheetResult | Promise<SheetResult>;
+  isConfirmDisabled?: boolean;
   children?: ReactNode;
 }
 
@@ -30,12 +29,28 @@ export function ConfirmSheet({
   confirmLabel,
   dismissLabel,
   onConfirm,
-  isLoading,
-  error,
+  isConfirmDisabled,
   children,
 }: ConfirmSheetProps): ReactElement {
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [error, setError] = useState<RequestError>();
+
+  function closeSheet(): void {
+    setError(undefined);
+    onClose();
+  }
+
+  async function confirmAction(): Promise<void> {
+    setError(undefined);
+    setIsSubmitting(true);
+    const actionError = await onConfirm();
+    setIsSubmitting(false);
+    if (actionError) setError(actionError);
+    else onClose();
+  }
+
   return (
-    <BottomSheet isVisible={isVisible} onClose={onClose}>
+    <BottomSheet isVisible={isVisible} onClose={closeSheet}>
       <Column gap="lg" align="center">
         <IconTile icon={icon} tone="danger" size={64} />
         <Column gap="sm">
@@ -53,10 +68,16 @@ export function ConfirmSheet({
         <LabelButton
           label={confirmLabel}
           variant="danger"
-          isLoading={isLoading}
-          onPress={onConfirm}
+          isDisabled={isConfirmDisabled}
+          isLoading={isSubmitting}
+          onPress={confirmAction}
         />
-        <LabelButton label={dismissLabel} variant="outline" onPress={onClose} />
+        <LabelButton
+          label={dismissLabel}
+          variant="outline"
+          isDisabled={isSubmitting}
+          onPress={closeSheet}
+        />
       </Column>
     </BottomSheet>
   );

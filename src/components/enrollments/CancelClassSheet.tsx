@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import type { RequestError } from '../../services/api/errorMessages';
 import {
   useCancelClassMutation,
   useCancelFollowingClassesMutation,
   type ClassDetail,
 } from '../../services/api/generatedApi';
 import { formatCount } from '../../utils/textFormat';
-import { BottomSheet, type SheetProps } from '../common/BottomSheet';
+import type { SheetProps, SheetResult } from '../common/BottomSheet';
 import { LabelButton } from '../common/LabelButton';
 import { Notice } from '../common/Notice';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { showToast } from '../common/Toast';
-import { SingleFieldForm } from '../form/SingleFieldForm';
+import { SingleFieldSheet } from '../form/SingleFieldSheet';
 import { useClassSeries } from '../series/useClassSeries';
 import { reasonSchema } from './reasonSchema';
 
@@ -34,19 +33,35 @@ export function CancelClassSheet({
   const countText =
     selectedSeries && formatCount(selectedSeries.followingClassCount, 'class', 'classes');
 
-  async function submitReason(reason: string): Promise<RequestError | undefined> {
+  function closeSheet(): void {
+    setScope('single');
+    onClose();
+  }
+
+  async function submitReason(reason: string): Promise<SheetResult> {
     const cancelClasses = selectedSeries ? cancelFollowingClasses : cancelClass;
     const { error } = await cancelClasses({ classId: yogaClass.id, body: { reason } });
     if (error) return error;
-    onClose();
     showToast('success', `${countText ?? 'Class'} cancelled`);
   }
 
   return (
-    <BottomSheet
+    <SingleFieldSheet
       title={`Cancel ${countText ?? 'this class'}?`}
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={closeSheet}
+      field={{ label: 'Reason', multiline: true }}
+      schema={reasonSchema}
+      submitLabel={`Cancel ${countText ?? 'class'}`}
+      submitVariant="danger"
+      onSubmit={submitReason}
+      secondaryAction={
+        <LabelButton
+          label={selectedSeries ? 'Keep classes' : 'Keep class'}
+          variant="outline"
+          onPress={closeSheet}
+        />
+      }
     >
       {series && series.followingClassCount > 1 && (
         <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
@@ -58,19 +73,6 @@ export function CancelClassSheet({
           message="Paid amounts are refunded in full and every student is notified."
         />
       )}
-      <SingleFieldForm
-        field={{ label: 'Reason', multiline: true }}
-        schema={reasonSchema}
-        submitLabel={`Cancel ${countText ?? 'class'}`}
-        submitVariant="danger"
-        onSubmit={submitReason}
-      >
-        <LabelButton
-          label={selectedSeries ? 'Keep classes' : 'Keep class'}
-          variant="outline"
-          onPress={onClose}
-        />
-      </SingleFieldForm>
-    </BottomSheet>
+    </SingleFieldSheet>
   );
 }

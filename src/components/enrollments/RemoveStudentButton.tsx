@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import type { RequestError } from '../../services/api/errorMessages';
 import { useRemoveEnrollmentMutation, type Enrollment } from '../../services/api/generatedApi';
 import { formatMinorAmount } from '../../utils/money';
 import { getFirstName } from '../../utils/textFormat';
-import { BottomSheet } from '../common/BottomSheet';
+import type { SheetResult } from '../common/BottomSheet';
 import { IconButton } from '../common/IconButton';
 import { LabelButton } from '../common/LabelButton';
 import { Notice } from '../common/Notice';
 import { showToast } from '../common/Toast';
-import { SingleFieldForm } from '../form/SingleFieldForm';
+import { SingleFieldSheet } from '../form/SingleFieldSheet';
 import { reasonSchema } from './reasonSchema';
 
 function describeRefund(enrollment: Enrollment): string {
@@ -26,10 +25,9 @@ export function RemoveStudentButton({ enrollment }: { enrollment: Enrollment }):
   const closeSheet = (): void => setIsSheetVisible(false);
   const { displayName } = enrollment.student;
 
-  async function submitReason(reason: string): Promise<RequestError | undefined> {
+  async function submitReason(reason: string): Promise<SheetResult> {
     const { error } = await removeEnrollment({ bookingId: enrollment.id, body: { reason } });
     if (error) return error;
-    closeSheet();
     showToast('success', `${displayName} was removed`);
   }
 
@@ -43,26 +41,25 @@ export function RemoveStudentButton({ enrollment }: { enrollment: Enrollment }):
           onPress={() => setIsSheetVisible(true)}
         />
       )}
-      <BottomSheet
+      <SingleFieldSheet
         title={`Remove ${getFirstName(displayName)}?`}
         isVisible={isSheetVisible}
         onClose={closeSheet}
+        field={{ label: 'Reason', multiline: true }}
+        schema={reasonSchema}
+        submitLabel="Remove student"
+        submitVariant="danger"
+        onSubmit={submitReason}
+        secondaryAction={
+          <LabelButton label="Keep student" variant="outline" onPress={closeSheet} />
+        }
       >
         <Notice
           tone="warning"
           title={`${displayName}’s booking will be cancelled`}
           message={`${describeRefund(enrollment)} They’ll see your reason.`}
         />
-        <SingleFieldForm
-          field={{ label: 'Reason', multiline: true }}
-          schema={reasonSchema}
-          submitLabel="Remove student"
-          submitVariant="danger"
-          onSubmit={submitReason}
-        >
-          <LabelButton label="Keep student" variant="outline" onPress={closeSheet} />
-        </SingleFieldForm>
-      </BottomSheet>
+      </SingleFieldSheet>
     </>
   );
 }

@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -6,17 +12,22 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 /** Asks before the user leaves the edited form of the enclosing FormProvider. */
 export function DiscardChangesGuard(): ReactElement {
   const navigation = useNavigation();
+  const route = useRoute();
   const { isDirty } = useFormState();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
-    // A form that has finished leaves with `popTo`; buttons and gestures go back.
-    if (action.type === 'POP_TO') navigation.dispatch(action);
-    else setBlockedAction(action);
+    // A saved form leaves with its own `popTo`. Its close button and the back gesture do not use it.
+    if (action.type === 'POP_TO' && action.source === route.key) {
+      navigation.dispatch(action);
+      return;
+    }
+    // A later screen, opened by a link or a toast, covers the form. iOS would not present the sheet.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setBlockedAction(action);
   });
 
-  function handleDiscard(): void {
-    setBlockedAction(null);
+  function discardChanges(): undefined {
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
@@ -29,7 +40,7 @@ export function DiscardChangesGuard(): ReactElement {
       message="What you entered here hasn’t been saved."
       confirmLabel="Discard changes"
       dismissLabel="Keep editing"
-      onConfirm={handleDiscard}
+      onConfirm={discardChanges}
     />
   );
 }

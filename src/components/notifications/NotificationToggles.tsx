@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { getErrorMessage } from '../../services/api/errorMessages';
 import {
   api,
   useGetNotificationSettingsQuery,
@@ -10,8 +9,7 @@ import {
 import { useAppDispatch } from '../../store/hooks';
 import { useTheme } from '../../theme/theme';
 import { Card } from '../common/Card';
-import { ErrorText } from '../common/ErrorText';
-import { LabelButton } from '../common/LabelButton';
+import { InlineError } from '../common/InlineError';
 import { ListCard } from '../common/ListCard';
 import { ListRow, type ListRowContent } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
@@ -73,14 +71,7 @@ export function NotificationToggles(): ReactElement {
   if (!settings && error && !isFetching) {
     return (
       <Card>
-        <ErrorText message={getErrorMessage(error)} />
-        <LabelButton
-          label="Try again"
-          icon="refresh"
-          variant="tint"
-          size="compact"
-          onPress={refetch}
-        />
+        <InlineError error={error} onRetry={refetch} />
       </Card>
     );
   }

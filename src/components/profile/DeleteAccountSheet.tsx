@@ -7,8 +7,9 @@ import {
 import { useAppDispatch } from '../../store/hooks';
 import { signedOut } from '../../store/sessionSlice';
 import { formatCount } from '../../utils/textFormat';
-import type { SheetProps } from '../common/BottomSheet';
+import type { SheetProps, SheetResult } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { InlineError } from '../common/InlineError';
 import { Notice } from '../common/Notice';
 import { showToast } from '../common/Toast';
 
@@ -41,11 +42,11 @@ function EffectNotices({ effects }: { effects: DeletionEffects }): ReactElement 
 export function DeleteAccountSheet(sheetProps: SheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const effectsQuery = useGetDeletionEffectsQuery(undefined, { skip: !sheetProps.isVisible });
-  const [deleteMe, deletion] = useDeleteMeMutation();
+  const [deleteMe] = useDeleteMeMutation();
 
-  async function deleteAccount(): Promise<void> {
+  async function deleteAccount(): Promise<SheetResult> {
     const { error } = await deleteMe();
-    if (error) return;
+    if (error) return error;
     dispatch(signedOut());
     showToast('success', 'Your account is deleted');
   }
@@ -56,12 +57,14 @@ export function DeleteAccountSheet(sheetProps: SheetProps): ReactElement {
       icon="trash-outline"
       title="Delete your account?"
       message="This removes your profile, your classes without bookings and your messages, then signs you out. Booking and payment records stay, without your name. It can’t be undone."
-      confirmLabel={effectsQuery.isError ? 'Try again' : 'Delete account'}
+      confirmLabel="Delete account"
       dismissLabel="Keep my account"
-      isLoading={effectsQuery.isFetching || deletion.isLoading}
-      error={effectsQuery.error ?? deletion.error}
-      onConfirm={effectsQuery.isError ? effectsQuery.refetch : deleteAccount}
+      isConfirmDisabled={effectsQuery.isFetching || effectsQuery.isError}
+      onConfirm={deleteAccount}
     >
+      {effectsQuery.isError && (
+        <InlineError error={effectsQuery.error} onRetry={effectsQuery.refetch} />
+      )}
       {effectsQuery.data && <EffectNotices effects={effectsQuery.data} />}
     </ConfirmSheet>
   );

@@ -10,10 +10,10 @@ import { Notice } from '../common/Notice';
 export function SignOutSheet(sheetProps: SheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector((state) => state.sendQueue.length);
-  const [endServerSession, { isLoading }] = useSignOutMutation();
+  const [endServerSession] = useSignOutMutation();
 
-  // The device forgets the token even when the server cannot be reached; unused, it expires.
-  async function signOut(): Promise<void> {
+  // The token is deleted even when the request fails. The unused session then expires.
+  async function signOut(): Promise<undefined> {
     await endServerSession();
     dispatch(signedOut());
   }
@@ -26,7 +26,7 @@ export function SignOutSheet(sheetProps: SheetProps): ReactElement {
       message="Your bookings and chats stay in your account. You’ll need a new code to sign in again."
       confirmLabel="Yes, sign out"
       dismissLabel="Stay signed in"
-      isLoading={isLoading}
+
       onConfirm={signOut}
     >
       {unsentCount > 0 && (

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useListCategoriesQuery } from '../../services/api/generatedApi';
 import { AppText } from '../common/AppText';
-import { BottomSheet } from '../common/BottomSheet';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { ErrorText } from '../common/ErrorText';
 import { Column, Row } from '../common/Layout';
-import { SingleFieldForm } from '../form/SingleFieldForm';
+import { SingleFieldSheet } from '../form/SingleFieldSheet';
 import { createTextSchema } from '../form/textSchema';
 import type { ProfileFormValues } from './profileFormValues';
 
@@ -46,23 +45,21 @@ export function StylesField(): ReactElement {
         )}
       </Row>
       <ErrorText message={fieldState.error?.message} />
-      <BottomSheet
+      <SingleFieldSheet
         title="Add a style"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
+        field={{ label: 'Another style', autoCapitalize: 'words' }}
+        schema={styleSchema}
+        submitLabel="Add"
+        onSubmit={addStyle}
       >
         <Row gap="sm" wrap>
           {suggestions?.map(({ id, name }) => (
             <ChoiceChip key={id} label={name} onPress={() => addStyle(name)} />
           ))}
         </Row>
-        <SingleFieldForm
-          field={{ label: 'Another style', autoCapitalize: 'words' }}
-          schema={styleSchema}
-          submitLabel="Add"
-          onSubmit={addStyle}
-        />
-      </BottomSheet>
+      </SingleFieldSheet>
     </Column>
   );
 }

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useDeleteReviewMutation } from '../../services/api/generatedApi';
+import type { SheetResult } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { LabelButton } from '../common/LabelButton';
-import { useConfirmation } from '../common/useConfirmation';
 
 interface DeleteReviewButtonProps {
   reviewId: string;
@@ -11,17 +11,30 @@ interface DeleteReviewButtonProps {
 
 export function DeleteReviewButton({ reviewId, onDeleted }: DeleteReviewButtonProps): ReactElement {
   const [deleteReview] = useDeleteReviewMutation();
-  const { openSheet, sheetProps } = useConfirmation(() => deleteReview({ reviewId }), onDeleted);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  async function confirmDeletion(): Promise<SheetResult> {
+    const { error } = await deleteReview({ reviewId });
+    if (error) return error;
+    onDeleted();
+  }
+
   return (
     <>
-      <LabelButton label="Delete review" variant="dangerOutline" onPress={openSheet} />
+      <LabelButton
+        label="Delete review"
+        variant="dangerOutline"
+        onPress={() => setIsSheetVisible(true)}
+      />
       <ConfirmSheet
-        {...sheetProps}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
         icon="trash-outline"
         title="Delete your review?"
         message="It’s removed from the teacher’s profile, along with any reply."
         confirmLabel="Yes, delete it"
         dismissLabel="Keep review"
+        onConfirm={confirmDeletion}
       />
     </>
   );

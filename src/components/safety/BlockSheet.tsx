@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useBlockUserMutation, type UserSummary } from '../../services/api/generatedApi';
 import { getFirstName } from '../../utils/textFormat';
-import type { SheetProps } from '../common/BottomSheet';
+import type { SheetProps, SheetResult } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
 import { showToast } from '../common/Toast';
@@ -10,12 +10,12 @@ export function BlockSheet({
   user,
   ...sheetProps
 }: SheetProps & { user: UserSummary }): ReactElement {
-  const [blockUser, { isLoading, error }] = useBlockUserMutation();
+  const [blockUser] = useBlockUserMutation();
   const firstName = getFirstName(user.displayName);
 
-  async function handleConfirm(): Promise<void> {
-    if ((await blockUser({ userId: user.id })).error) return;
-    sheetProps.onClose();
+  async function confirmBlock(): Promise<SheetResult> {
+    const { error } = await blockUser({ userId: user.id });
+    if (error) return error;
     showToast('success', `${firstName} is blocked`, 'You can undo this in Settings.');
   }
 
@@ -27,9 +27,8 @@ export function BlockSheet({
       message="You won’t be able to message each other or book each other’s classes. We won’t notify them."
       confirmLabel="Yes, block"
       dismissLabel="Not now"
-      isLoading={isLoading}
-      error={error}
-      onConfirm={handleConfirm}
+
+      onConfirm={confirmBlock}
     >
       <Notice
         tone="warning"

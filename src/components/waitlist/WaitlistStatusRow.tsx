@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   useLeaveWaitlistMutation,
   type ClassSummary,
   type WaitlistStatus,
 } from '../../services/api/generatedApi';
 import { AppText } from '../common/AppText';
+import type { SheetResult } from '../common/BottomSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Column, Row } from '../common/Layout';
 import { TextLink } from '../common/TextLink';
 import { showToast } from '../common/Toast';
-import { useConfirmation } from '../common/useConfirmation';
 import { WaitlistTag } from './WaitlistTag';
 
 const WAITING_TEXT = {
@@ -37,11 +37,15 @@ interface WaitlistStatusRowProps {
 
 export function WaitlistStatusRow({ yogaClass, status }: WaitlistStatusRowProps): ReactElement {
   const [leaveWaitlist] = useLeaveWaitlistMutation();
-  const { openSheet, sheetProps } = useConfirmation(
-    () => leaveWaitlist({ classId: yogaClass.id }),
-    () => showToast('success', 'You left the waitlist'),
-  );
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { heading, action, ...sheetText } = status.offerExpiresAt ? OFFER_TEXT : WAITING_TEXT;
+
+  async function removeEntry(): Promise<SheetResult> {
+    const { error } = await leaveWaitlist({ classId: yogaClass.id });
+    if (error) return error;
+    showToast('success', 'You left the waitlist');
+  }
+
   return (
     <Row gap="md">
       <Column flex={1} gap="xs" align="flex-start">
@@ -51,9 +55,15 @@ export function WaitlistStatusRow({ yogaClass, status }: WaitlistStatusRowProps)
       <TextLink
         label={action}
         accessibilityLabel={`${action}: ${yogaClass.title}`}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <ConfirmSheet {...sheetProps} {...sheetText} icon="hourglass-outline" />
+      <ConfirmSheet
+        {...sheetText}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        icon="hourglass-outline"
+        onConfirm={removeEntry}
+      />
     </Row>
   );
 }
