@@ -95,6 +95,7 @@ export function EnrollmentsScreen({
       <OfflineBanner detail="Connect to make changes." />
       <PagedList
         query={query}
+        relatedQuery={classQuery}
         items={enrollments}
         renderItem={({ item, index }) => (
           <ListCardItem isFirst={index === 0} isLast={item === enrollments?.at(-1)}>

@@ -13,7 +13,8 @@ import { pagedApi } from '../services/api/pagedApi';
 
 export function ReviewsScreen({ route }: MainScreenProps<'Reviews'>): ReactElement {
   const { teacherId } = route.params;
-  const { currentData: teacher, refetch: refetchTeacher } = useGetTeacherQuery({ teacherId });
+  const teacherQuery = useGetTeacherQuery({ teacherId });
+  const teacher = teacherQuery.currentData;
   const query = pagedApi.useListReviewPagesInfiniteQuery({ teacherId });
   const reviews = usePagedItems(query);
   return (
@@ -21,7 +22,8 @@ export function ReviewsScreen({ route }: MainScreenProps<'Reviews'>): ReactEleme
       <StackHeader title="Reviews" />
       <OfflineBanner />
       <PagedList
-        query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchTeacher()]) }}
+        query={query}
+        relatedQuery={teacherQuery}
         items={reviews}
         renderItem={({ item }) => <ReviewListItem review={item} teacher={teacher} />}
         header={teacher && <RatingSummaryCard teacher={teacher} />}

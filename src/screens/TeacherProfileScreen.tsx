@@ -48,8 +48,7 @@ export function TeacherProfileScreen({
   }
 
   const firstName = getFirstName(teacher.displayName);
-  const refetchProfile = (): Promise<unknown> =>
-    Promise.all([teacherQuery.refetch(), classesQuery.refetch()]);
+
   return (
     <Screen>
       <OverlayHeader
@@ -65,7 +64,8 @@ export function TeacherProfileScreen({
         )}
       />
       <PagedList
-        query={{ ...classesQuery, refetch: refetchProfile }}
+        query={classesQuery}
+        relatedQuery={teacherQuery}
         items={classes}
         renderItem={renderClass}
         onScroll={handleScroll}

@@ -1,10 +1,9 @@
+import { convertToAsciiDigits } from './asciiDigits';
 import { getDeviceLocale } from './deviceLocale';
 import { getNumberFormatter } from './intlFormatters';
 import { getCurrencyExponent } from './money';
 
 const MAX_DIGIT_COUNT = 12;
-/** Arabic-Indic, Persian, Devanagari, Bengali and Myanmar. Each has ten consecutive digits. */
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x1040];
 /** `1200`, `1,200`, `1.200.000` or the Indian `12,00,000`. */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([.,])(\d{2,3}\2)*\d{3})$/;
 /** `1,200` or `5.500`: the separator could be either kind. */
@@ -13,16 +12,9 @@ const LOCALE_DEPENDENT_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 type AmountResult =
   { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: string };
 
-function convertToAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
 /** Leaves ASCII digits, `.` and `,`. Spaces and apostrophes only ever group digits. */
 function normalizeNumberText(text: string): string {
-  return Array.from(text.normalize('NFKC'), convertToAsciiDigit)
-    .join('')
+  return convertToAsciiDigits(text)
     .replace(/[\s'’٬]/g, '')
     .replace('٫', '.');
 }

@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { radii } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
+import { convertToAsciiDigits } from '../../utils/asciiDigits';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
 
@@ -21,7 +22,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
 
   // `maxLength` would cut a pasted "482 917" before its space is removed.
   function handleChangeText(text: string): void {
-    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_DIGIT_COUNT);
+    const code = convertToAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_DIGIT_COUNT);
     if (code !== value) onChange(code);
   }
 

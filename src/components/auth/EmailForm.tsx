@@ -14,6 +14,7 @@ const emailFormSchema = yup.object({ email: emailSchema });
 export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactElement {
   const [requestCode, { error }] = useRequestSignInCodeMutation();
   const form = useForm({ resolver: yupResolver(emailFormSchema), defaultValues: { email: '' } });
+  const { isSubmitting } = form.formState;
   const canRetry = error !== undefined && error.code !== 'validation_failed';
 
   const submitForm = form.handleSubmit(async ({ email }) => {
@@ -35,11 +36,11 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
       />
       <LabelButton
         label={canRetry ? 'Try again' : 'Send code'}
-        isLoading={form.formState.isSubmitting}
+        isLoading={isSubmitting}
         onPress={submitForm}
       />
     </Column>

@@ -38,6 +38,8 @@ export function BookingConfirmation({ booking }: { booking: Booking }): ReactEle
   const navigation = useMainNavigation();
   const user = useCurrentUser();
   const { currentData: yogaClass } = useGetClassQuery({ classId: booking.classId });
+  const hasEnded = booking.class.status === 'completed';
+  const period = hasEnded ? 'past' : 'upcoming';
   return (
     <Screen>
       <ScrollView bounces={false}>
@@ -50,32 +52,38 @@ export function BookingConfirmation({ booking }: { booking: Booking }): ReactEle
             </Disc>
             <Column gap="xs">
               <AppText role="heading" variant="display" color="onHeader" align="center">
-                You’re booked
+                {hasEnded ? 'You were booked' : 'You’re booked'}
               </AppText>
               <AppText variant="paragraph" color="onHeader" align="center">
-                See you {describeDay(booking.class.startsAt)}, {getFirstName(user.displayName)}.
+                {hasEnded
+                  ? 'This class has ended.'
+                  : `See you ${describeDay(booking.class.startsAt)}, ${getFirstName(user.displayName)}.`}
               </AppText>
             </Column>
           </Column>
         </GradientHeader>
         <EntranceView style={styles.details}>
           <BookingReceipt booking={booking} />
-          <Row gap="md" wrap>
-            {yogaClass && <AddToCalendarButton yogaClass={yogaClass} variant="tint" grow={1} />}
-            <AttendButton yogaClass={booking.class} meetingUrl={booking.meetingUrl} grow={1} />
-          </Row>
-          <CancellationTerms
-            yogaClass={booking.class}
-            paymentMethod={booking.paymentMethod}
-            deadline={booking.canCancel ? booking.cancellationDeadline : null}
-          />
+          {!hasEnded && (
+            <>
+              <Row gap="md" wrap>
+                {yogaClass && <AddToCalendarButton yogaClass={yogaClass} variant="tint" grow={1} />}
+                <AttendButton yogaClass={booking.class} meetingUrl={booking.meetingUrl} grow={1} />
+              </Row>
+              <CancellationTerms
+                yogaClass={booking.class}
+                paymentMethod={booking.paymentMethod}
+                deadline={booking.canCancel ? booking.cancellationDeadline : null}
+              />
+            </>
+          )}
         </EntranceView>
       </ScrollView>
       <StickyFooter>
         <LabelButton
           label="View my bookings"
           onPress={() =>
-            navigation.popTo('Tabs', { screen: 'MySpace', params: { role: 'student' } })
+            navigation.popTo('Tabs', { screen: 'MySpace', params: { role: 'student', period } })
           }
         />
         <LabelButton

@@ -31,7 +31,7 @@ export function ClassHeading({ yogaClass }: { yogaClass: ClassDetail }): ReactEl
         <Touchable
           aria-label={`View ${teacher.displayName}’s profile`}
           accessibilityHint={teacherRating ? describeRating(teacherRating) : undefined}
-          onPress={() => navigation.push('TeacherProfile', { teacherId: teacher.id })}
+          onPress={() => navigation.navigate('TeacherProfile', { teacherId: teacher.id })}
           style={styles.teacher}
         >
           <UserAvatar user={teacher} />

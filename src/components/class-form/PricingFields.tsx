@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { convertToAsciiDigits } from '../../utils/asciiDigits';
 import { CURRENCY_OPTIONS } from '../../utils/money';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -14,7 +15,7 @@ import { useClassField } from './useClassField';
 
 function CapacityStepper(): ReactElement {
   const { value, onChange } = useClassField('capacity');
-  const capacity = Number.parseInt(value, 10) || 0;
+  const capacity = Number.parseInt(convertToAsciiDigits(value), 10) || 0;
   return (
     <>
       <IconButton

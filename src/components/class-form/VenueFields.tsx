@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useCurrentUser } from '../../contexts/CurrentUserContext';
 import { useAdapters } from '../../contexts/EnvironmentContext';
 import { useLazyGetTimeZoneQuery, type Place, type Venue } from '../../services/api/generatedApi';
@@ -63,6 +64,8 @@ export function VenueFields(): ReactElement {
     const offsetDegrees = Math.hypot(position.lat - region.lat, position.lng - region.lng);
     if (offsetDegrees > MAX_TOWN_RADIUS_DEGREES) setValue('placeId', null);
     const { data, error } = await fetchTimeZone(position);
+    // The pin can have moved again during the request.
+    if (!shallowEqual(getValues('point'), position)) return;
     if (error) showErrorToast('Check the time zone for this pin', error);
     else if (data) applyDefaultTimeZone(data.timeZone);
   }

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import type { Category, Photo } from '../../services/api/generatedApi';
 import type { GeoPoint } from '../../types/map';
+import { convertToAsciiDigits } from '../../utils/asciiDigits';
 import { parseAmount } from '../../utils/parseAmount';
 import { convertToInstant } from '../../utils/wallTime';
 import { PAYMENT_METHODS } from '../bookings/paymentMethods';
@@ -43,6 +44,7 @@ const fieldsSchema = yup.object({
   meetingUrl: yup.string().trim().defined(),
   capacity: yup
     .string()
+    .transform(convertToAsciiDigits)
     .trim()
     .defined()
     .test(

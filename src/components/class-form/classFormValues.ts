@@ -78,7 +78,7 @@ export function createDuplicateFormValues(yogaClass: ClassDetail): ClassFormValu
   const today = convertToWallTime(new Date(), values.timeZone).date;
   let date = addCalendarDays(values.date, daysInWeek);
   while (date <= today) date = addCalendarDays(date, daysInWeek);
-  return { ...values, date };
+  return { ...values, date, isTimeZoneSelected: false };
 }
 
 /** Returns null for a single class. */

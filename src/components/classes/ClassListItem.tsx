@@ -38,7 +38,7 @@ export const ClassListItem = memo(function ClassListItem({
   const seatTag = getSeatTag(yogaClass);
 
   return (
-    <Touchable onPress={() => navigation.push('ClassDetail', { classId: id })}>
+    <Touchable onPress={() => navigation.navigate('ClassDetail', { classId: id })}>
       <Card style={styles.card}>
         <ClassCover yogaClass={yogaClass} style={styles.cover} />
         <Column flex={1} gap="xs" justify="space-between">

@@ -19,6 +19,8 @@ interface PagedListProps<Item> extends Pick<
 > {
   ref?: Ref<FlashListRef<Item>>;
   query: PagedQueryStatus;
+  /** Other data that the list or its header shows. A pull refetches it too. */
+  relatedQuery?: QueryStatus;
   /** From `usePagedItems`: undefined until the first page has loaded. */
   items: Item[] | undefined;
   header?: ReactElement;
@@ -55,6 +57,7 @@ export function getItemId(item: { id: string }): string {
 /** A list with every state: skeleton, error, empty, pull to refresh and paging. */
 export function PagedList<Item extends { id: string }>({
   query,
+  relatedQuery,
   items,
   header,
   emptyState,
@@ -62,7 +65,8 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), relatedQuery?.refetch()]);
+  const refreshControl = usePullToRefresh(refetch);
 
   return (
     <FlashList
@@ -70,7 +74,11 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={getItemId}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        items ? emptyState : <QueryPlaceholder query={query} errorTitle={errorTitle} />
+        items ? (
+          emptyState
+        ) : (
+          <QueryPlaceholder query={{ ...query, refetch }} errorTitle={errorTitle} />
+        )
       }
       ListFooterComponent={items && <NextPageStatus query={query} />}
       ItemSeparatorComponent={CardSeparator}

@@ -14,7 +14,8 @@ export function PastBookings(): ReactElement {
   const summaryQuery = useGetPracticeSummaryQuery({ timeZone: getDeviceTimeZone() });
   return (
     <PagedList
-      query={{ ...query, refetch: () => Promise.all([query.refetch(), summaryQuery.refetch()]) }}
+      query={query}
+      relatedQuery={summaryQuery}
       items={bookings}
       renderItem={({ item }) => <BookingListItem booking={item} />}
       header={summaryQuery.data && <PracticeSummaryCard summary={summaryQuery.data} />}

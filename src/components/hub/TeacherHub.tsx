@@ -46,12 +46,12 @@ interface TeacherHubProps {
 
 export function TeacherHub({ tab, onTabChange }: TeacherHubProps): ReactElement {
   const navigation = useMainNavigation();
-  const { data: counts } = useGetMyClassCountsQuery();
+  const countsQuery = useGetMyClassCountsQuery();
   const query = pagedApi.useListMyClassPagesInfiniteQuery({ tab });
   const classes = usePagedItems(query);
   const tabOptions = [
-    { value: 'draft', label: formatTabLabel('Drafts', counts?.draft) },
-    { value: 'published', label: formatTabLabel('Published', counts?.published) },
+    { value: 'draft', label: formatTabLabel('Drafts', countsQuery.data?.draft) },
+    { value: 'published', label: formatTabLabel('Published', countsQuery.data?.published) },
     { value: 'past', label: 'Past' },
   ] as const;
 
@@ -81,6 +81,7 @@ export function TeacherHub({ tab, onTabChange }: TeacherHubProps): ReactElement 
   return (
     <PagedList
       query={query}
+      relatedQuery={countsQuery}
       items={classes}
       renderItem={({ item }) => <OwnClassListItem yogaClass={item} />}
       header={header}

@@ -57,7 +57,8 @@ export function UpcomingBookings(): ReactElement {
   );
   return (
     <PagedList
-      query={{ ...query, refetch: () => Promise.all([query.refetch(), waitlistQuery.refetch()]) }}
+      query={query}
+      relatedQuery={waitlistQuery}
       items={bookings && [...bookings, ...(entries ?? [])].sort(compareItems)}
       renderItem={renderItem}
       header={bookings && !entries && waitlistQuery.isError ? waitlistError : undefined}

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import type { Photo, UpdateMeApiArg, User } from '../../services/api/generatedApi';
 import type { GeoPoint } from '../../types/map';
+import { convertToAsciiDigits } from '../../utils/asciiDigits';
 import { createGeoPoint } from '../../utils/geoPoint';
 import { formatLink } from '../../utils/textFormat';
 import { createTextSchema } from '../form/textSchema';
@@ -25,6 +26,7 @@ export const profileFormSchema = yup.object({
   styles: yup.array(yup.string().defined()).defined(),
   yearsExperience: yup
     .string()
+    .transform(convertToAsciiDigits)
     .trim()
     .defined()
     .when('isTeacher', {

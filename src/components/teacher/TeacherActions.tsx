@@ -31,7 +31,7 @@ export function TeacherActions({ teacher }: { teacher: Teacher }): ReactElement 
         variant="tint"
         size="compact"
         grow={1}
-        onPress={() => navigation.push('Reviews', { teacherId })}
+        onPress={() => navigation.navigate('Reviews', { teacherId })}
       />
       {!isOwnProfile && (
         <Row gap="sm" style={styles.relationshipActions}>
