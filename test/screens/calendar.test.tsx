@@ -1,19 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import ICAL from 'ical.js';
-import {
-  createTestBooking,
-  createTestClass,
-  createTestStudent,
-  createTestTeacher,
-} from '../support/factories';
-import { pressButton, pressControl, pressTab } from '../support/interactions';
+import { createBookedClass, createTestClass, createTestStudent } from '../support/factories';
+import { pressButton, pressControl } from '../support/interactions';
+import { navigateToSettings } from '../support/navigation';
 import { closeAppAfterSaving, renderApp, renderAppAs } from '../support/renderApp';
 import { runControlAction } from '../support/testServer';
 
 async function openBookedClass(fields = {}) {
-  const [teacher, student] = [await createTestTeacher(), await createTestStudent()];
-  const yogaClass = await createTestClass({ teacher, ...fields });
-  await createTestBooking(yogaClass, { student });
+  const { teacher, student, yogaClass } = await createBookedClass(fields);
   const device = renderAppAs(student, `classes/${yogaClass.id}`);
   return { device, teacher, classPath: `/classes/${yogaClass.id}` };
 }
@@ -32,7 +26,7 @@ function parseEvent(file) {
 }
 
 describe('device calendar', () => {
-  it('holds one event after two presses', async () => {
+  it('contains one event after two presses', async () => {
     const { device } = await openBookedClass();
 
     const button = await screen.findByRole('button', { name: 'Add to calendar' });
@@ -44,7 +38,7 @@ describe('device calendar', () => {
     expect(listEventStarts(device)).toEqual(['2027-06-12T07:00:00.000Z']);
   });
 
-  it('holds one event, at the latest time, after the class has moved twice', async () => {
+  it('contains one event, at the latest time, after the class has moved twice', async () => {
     const { device, teacher, classPath } = await openBookedClass();
     await addToCalendar();
     await pressButton('Back');
@@ -57,7 +51,7 @@ describe('device calendar', () => {
     }
   });
 
-  it('loses the event of a class that was cancelled while the app was closed', async () => {
+  it('removes the event of a class that was cancelled while the app was closed', async () => {
     const { device, teacher, classPath } = await openBookedClass();
     await addToCalendar();
     await closeAppAfterSaving('calendar', 'Golden Hour Hatha');
@@ -69,7 +63,7 @@ describe('device calendar', () => {
     await waitFor(() => expect(listEventStarts(device)).toEqual([]));
   });
 
-  it('loses the event when the student cancels the booking', async () => {
+  it('removes the event when the student cancels the booking', async () => {
     const { device } = await openBookedClass();
     await addToCalendar();
 
@@ -79,11 +73,10 @@ describe('device calendar', () => {
     await waitFor(() => expect(listEventStarts(device)).toEqual([]));
   });
 
-  it('gains a class that is booked with auto-add on', async () => {
+  it('adds a class that is booked with auto-add on', async () => {
     const yogaClass = await createTestClass();
     const device = renderAppAs(await createTestStudent());
-    await pressTab('Profile');
-    await pressButton('Settings');
+    await navigateToSettings();
     await pressControl('switch', 'Calendar auto-add');
 
     device.receiveUrl(`tadasa://classes/${yogaClass.id}`);

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createTestChat } from '../support/chatFactories';
 import {
-  createTestBooking,
+  createBookedClass,
   createTestClass,
   createTestStudent,
   createTestTeacher,
 } from '../support/factories';
 import { pressButton, pressTab } from '../support/interactions';
+import { openHub } from '../support/navigation';
 import { failRequests, renderAppAs } from '../support/renderApp';
 
 describe('Chats', () => {
@@ -64,10 +65,8 @@ describe('Chat button', () => {
   });
 
   it('opens the conversation with the teacher from the next booking', async () => {
-    const student = await createTestStudent();
-    await createTestBooking(await createTestClass(), { student });
-    renderAppAs(student);
-    await pressTab('My Space');
+    const { student } = await createBookedClass();
+    await openHub(student);
 
     await pressButton('Chat with Inés Ferrer');
 
@@ -75,8 +74,7 @@ describe('Chat button', () => {
   });
 
   it('opens the conversation with a student from Enrollments', async () => {
-    const teacher = await createTestTeacher();
-    await createTestBooking(await createTestClass({ teacher }));
+    const { teacher } = await createBookedClass();
     renderAppAs(teacher, 'notifications');
     await pressButton(/^New booking/);
 

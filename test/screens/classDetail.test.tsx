@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { setDeviceLocale } from '../support/deviceLocale';
 import {
+  createBookedClass,
   createTestBooking,
   createTestClass,
   createTestStudent,
@@ -16,9 +17,7 @@ async function openClass(yogaClass, student?) {
 }
 
 async function openBookedClass(fields = {}) {
-  const student = await createTestStudent();
-  const yogaClass = await createTestClass(fields);
-  await createTestBooking(yogaClass, { student });
+  const { student, yogaClass } = await createBookedClass(fields);
   return openClass(yogaClass, student);
 }
 
@@ -102,6 +101,19 @@ describe('Class Detail', () => {
     await pressButton('Yes, cancel it');
 
     expect(await screen.findByText('0/10 enrolled')).toBeOnTheScreen();
+  });
+
+  it('opens once when its card is pressed twice', async () => {
+    await createTestClass();
+    renderAppAs(await createTestStudent());
+    const card = await screen.findByRole('button', { name: /Golden Hour Hatha/ });
+
+    fireEvent.press(card);
+    fireEvent.press(card);
+    await screen.findByText('0/10 enrolled');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Find your practice')).toBeOnTheScreen();
   });
 
   it('says that an unknown class is unavailable', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
 import { fetchSavedClass, fillClassForm, openCreateClass } from '../support/classForm';
 import { setDeviceLocale } from '../support/deviceLocale';
 import {
@@ -15,7 +16,8 @@ import {
   pressTab,
   selectSearchOption,
 } from '../support/interactions';
-import { renderAppAs } from '../support/renderApp';
+import { openEnrollments, openHub } from '../support/navigation';
+import { delayRequests } from '../support/renderApp';
 
 async function saveDraft(teacher) {
   await pressButton('Save draft');
@@ -27,8 +29,7 @@ async function openBookedClassForEditing() {
   const teacher = await createTestTeacher();
   const yogaClass = await createTestClass({ teacher, priceMinor: 1800 });
   await Promise.all([createTestBooking(yogaClass), createTestBooking(yogaClass)]);
-  renderAppAs(teacher, `classes/${yogaClass.id}`);
-  await pressButton('Enrollments');
+  await openEnrollments({ teacher, yogaClass });
   await pressButton('Edit class');
 }
 
@@ -123,6 +124,25 @@ describe('Create Class', () => {
 
     expect(await screen.findByText('Asia/Makassar')).toBeOnTheScreen();
   });
+
+  it("keeps the last pin's time zone when an earlier pin's response arrives late", async () => {
+    const teacher = await createTestTeacher();
+    await openCreateClass(teacher);
+    const map = await screen.findByTestId('map');
+    const sendRequest = jest.spyOn(axios, 'request');
+    delayRequests(
+      ({ params }) => params?.lat === -8.65,
+      () => screen.findByText('Asia/Tokyo'),
+    );
+
+    fireEvent.press(map, { lat: -8.65, lng: 115.13 });
+    fireEvent.press(map, { lat: 35.68, lng: 139.69 });
+    await screen.findByText('Asia/Tokyo');
+    await Promise.all(sendRequest.mock.results.map(({ value }) => value));
+    await fillClassForm();
+
+    expect((await saveDraft(teacher)).timeZone).toBe('Asia/Tokyo');
+  });
 });
 
 describe('Edit Class', () => {
@@ -155,8 +175,7 @@ describe('Edit Class', () => {
   it('deletes a draft after confirmation', async () => {
     const teacher = await createTestTeacher();
     await createTestDraft(teacher);
-    renderAppAs(teacher);
-    await pressTab('My Space');
+    await openHub(teacher);
     await pressTab('Drafts · 1');
     await pressButton(/Continue editing/);
 

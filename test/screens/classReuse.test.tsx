@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fetchSavedClass, openCreateClass } from '../support/classForm';
-import { createTestClass, createTestTeacher } from '../support/factories';
+import { createBookedClass, createTestClass, createTestTeacher } from '../support/factories';
 import { enterText, pressButton } from '../support/interactions';
-import { renderAppAs } from '../support/renderApp';
+import { openEnrollments } from '../support/navigation';
 import { SEASIDE_CLASS } from '../support/sampleContent';
 
 describe('reusing a class', () => {
@@ -14,10 +14,7 @@ describe('reusing a class', () => {
       language: 'Català',
       whatToBring: 'A mat',
     };
-    const { id } = await createTestClass({ teacher, ...fields });
-    renderAppAs(teacher, `classes/${id}`);
-
-    await pressButton('Enrollments');
+    await openEnrollments({ teacher, yogaClass: await createTestClass({ teacher, ...fields }) });
     await pressButton('Duplicate');
     await pressButton('Save draft');
 
@@ -28,7 +25,17 @@ describe('reusing a class', () => {
     });
   });
 
-  it('takes the address, pin and time zone of a recent venue', async () => {
+  it("changes a duplicate's time zone when its pin moves to another zone", async () => {
+    await openEnrollments(await createBookedClass());
+    await pressButton('Duplicate');
+    await screen.findByLabelText('Address');
+
+    fireEvent.press(screen.getByTestId('map'), { lat: -8.65, lng: 115.13 });
+
+    expect(await screen.findByText('Asia/Makassar')).toBeOnTheScreen();
+  });
+
+  it('copies the address, pin and time zone of a recent venue', async () => {
     const teacher = await createTestTeacher();
     const { address, lat, lng, city, timeZone } = await createTestClass({
       teacher,

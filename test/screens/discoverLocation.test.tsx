@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   BARCELONA_HOME,
   BARCELONA_TITLE,
@@ -9,7 +8,7 @@ import {
   renderAppAsStudent,
 } from '../support/discovery';
 import { enterText, pressButton, pressControl } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { closeAppAfterSaving, renderApp } from '../support/renderApp';
 
 async function selectRadius(label: string) {
   await pressButton('Distance');
@@ -83,11 +82,7 @@ describe('Discover location', () => {
   it('applies the last radius after a restart', async () => {
     const device = await renderAppAsStudent();
     await selectRadius('25 km');
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem('tadasa.v1.searchPreferences')).toContain('true'),
-    );
-
-    screen.unmount();
+    await closeAppAfterSaving('searchPreferences', '"hasRequestedLocation":true');
     renderApp(device);
 
     await expectListedTitles([LISBON_TITLE]);

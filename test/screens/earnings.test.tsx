@@ -1,18 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setDeviceLocale } from '../support/deviceLocale';
-import { createTestBooking, createTestClass, createTestTeacher } from '../support/factories';
-import { pressButton, pressTab } from '../support/interactions';
-import { failRequests, renderAppAs } from '../support/renderApp';
+import { createBookedClass } from '../support/factories';
+import { pressButton } from '../support/interactions';
+import { openHub } from '../support/navigation';
+import { failRequests } from '../support/renderApp';
 
 /** The teacher has received €18 in cash for one class. */
 async function openEarnings(classFields = {}) {
-  const teacher = await createTestTeacher();
-  const booking = await createTestBooking(
-    await createTestClass({ teacher, priceMinor: 1800, ...classFields }),
-  );
+  const { teacher, booking } = await createBookedClass({ priceMinor: 1800, ...classFields });
   await teacher.api.post(`/bookings/${booking.id}/cash-received`);
-  const device = renderAppAs(teacher);
-  await pressTab('My Space');
+  const device = await openHub(teacher);
   await pressButton('Earnings');
   return device;
 }

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestChat } from '../support/chatFactories';
 import { pressButton, pressTab, submitMessage } from '../support/interactions';
-import { renderAppAs } from '../support/renderApp';
+import { navigateToSettings } from '../support/navigation';
+import { closeAppAfterSaving, renderAppAs } from '../support/renderApp';
 import { signInWithEmail } from '../support/signIn';
 
 const SEND_QUEUE_KEY = 'tadasa.v1.sendQueue';
@@ -15,14 +16,11 @@ async function openConnectedChat() {
   return { ...chat, device };
 }
 
-async function queueMessagesAndQuit(...bodies: string[]) {
+async function queueMessagesAndCloseApp(...bodies: string[]) {
   const chat = await openConnectedChat();
   chat.device.setOnline(false);
   for (const body of bodies) await submitMessage(body);
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem(SEND_QUEUE_KEY)).toContain(bodies.at(-1)),
-  );
-  screen.unmount();
+  await closeAppAfterSaving('sendQueue', bodies.at(-1));
   chat.device.setOnline(true);
   return chat;
 }
@@ -66,7 +64,7 @@ it('stores and shows a message once when it is resent after a lost acknowledgeme
 });
 
 it('sends queued messages in order after a restart, without opening the conversation', async () => {
-  const chat = await queueMessagesAndQuit('First', 'Second');
+  const chat = await queueMessagesAndCloseApp('First', 'Second');
 
   renderAppAs(chat.student);
 
@@ -74,7 +72,7 @@ it('sends queued messages in order after a restart, without opening the conversa
 });
 
 it("does not send the previous user's queue from another user's session", async () => {
-  const chat = await queueMessagesAndQuit('From Maya');
+  const chat = await queueMessagesAndCloseApp('From Maya');
   await chat.student.api.post('/auth/sign-out');
 
   renderAppAs(chat.student);
@@ -87,7 +85,7 @@ it("does not send the previous user's queue from another user's session", async 
 });
 
 it('shows why a message was refused, and deletes it after a confirmation', async () => {
-  const chat = await queueMessagesAndQuit('Invalid');
+  const chat = await queueMessagesAndCloseApp('Invalid');
   const storedQueue = await AsyncStorage.getItem(SEND_QUEUE_KEY);
   await AsyncStorage.setItem(SEND_QUEUE_KEY, storedQueue.replace('Invalid', 'a'.repeat(2001)));
   renderAppAs(chat.student, chat.path);
@@ -104,8 +102,7 @@ it('warns that signing out deletes an unsent message', async () => {
   device.setOnline(false);
   await submitMessage('Unsent');
   await pressButton('Back');
-  await pressTab('Profile');
-  await pressButton('Settings');
+  await navigateToSettings();
 
   await pressButton('Sign out');
 

@@ -1,19 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestChat } from '../support/chatFactories';
-import {
-  createTestBooking,
-  createTestClass,
-  createTestStudent,
-  createTestTeacher,
-} from '../support/factories';
+import { createBookedClass, createTestBooking, createTestStudent } from '../support/factories';
 import { pressButton, pressControl, pressTab } from '../support/interactions';
-import { failRequests, renderAppAs, setCurrentTime } from '../support/renderApp';
+import { navigateToSettings, openHub } from '../support/navigation';
+import { advanceTime, failRequests, renderAppAs, setCurrentTime } from '../support/renderApp';
 import { runControlAction } from '../support/testServer';
 
 async function createCashBooking() {
-  const [student, teacher] = await Promise.all([createTestStudent(), createTestTeacher()]);
-  const yogaClass = await createTestClass({ teacher, priceMinor: 1800 });
-  const booking = await createTestBooking(yogaClass, { student });
+  const { teacher, student, yogaClass, booking } = await createBookedClass({ priceMinor: 1800 });
   const markCashReceived = () => teacher.api.post(`/bookings/${booking.id}/cash-received`);
   return { student, teacher, yogaClass, markCashReceived };
 }
@@ -44,6 +38,17 @@ describe('Notifications', () => {
     expect(await screen.findByText('1/10 enrolled')).toBeOnTheScreen();
     await pressButton('Back');
     expect(await screen.findByLabelText(/^Class in 24 hours · 08:0/)).toBeOnTheScreen();
+  });
+
+  it('opens the booking as ended when cash was received after the class', async () => {
+    const { student, markCashReceived } = await createCashBooking();
+    await advanceTime({ days: 5 });
+    await markCashReceived();
+    renderAppAs(student, 'notifications');
+
+    await pressButton(/^Payment received/);
+
+    expect(await screen.findByText('This class has ended.')).toBeOnTheScreen();
   });
 
   it('marks all as read', async () => {
@@ -86,8 +91,7 @@ describe('a live notification', () => {
 
   it('updates the booking on screen', async () => {
     const { student, markCashReceived } = await createCashBooking();
-    renderAppAs(student);
-    await pressTab('My Space');
+    await openHub(student);
     await screen.findByText('pay at class');
 
     await markCashReceived();
@@ -101,8 +105,7 @@ describe('notification settings', () => {
   async function openSettings() {
     const student = await createTestStudent();
     renderAppAs(student);
-    await pressTab('Profile');
-    await pressButton('Settings');
+    await navigateToSettings();
     return student;
   }
 

@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openCreateClass } from '../support/classForm';
 import {
-  createTestBooking,
+  createBookedClass,
   createTestClass,
   createTestStudent,
   createTestTeacher,
 } from '../support/factories';
 import { pressButton, pressControl, pressTab } from '../support/interactions';
+import { navigateToSettings } from '../support/navigation';
 import { closeAppAfterSaving, renderApp, renderAppAs } from '../support/renderApp';
 
 function readSavedCache() {
@@ -33,10 +34,7 @@ describe('offline from a cold start', () => {
   });
 
   it('opens a booked class from the hub although neither was opened online', async () => {
-    const student = await createTestStudent();
-    await createTestBooking(await createTestClass({ description: 'Ring the top bell.' }), {
-      student,
-    });
+    const { student } = await createBookedClass({ description: 'Ring the top bell.' });
     await restartOffline(student, 'Ring the top bell.');
 
     await pressTab('My Space');
@@ -103,8 +101,7 @@ describe('saved cache', () => {
   it('is emptied at sign-out', async () => {
     const student = await createTestStudent();
     await restartOffline(student, student.email);
-    await pressTab('Profile');
-    await pressButton('Settings');
+    await navigateToSettings();
 
     await pressButton('Sign out');
     await pressButton('Yes, sign out');

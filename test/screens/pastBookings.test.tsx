@@ -1,18 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createTestBooking,
-  createTestClass,
-  createTestStudent,
-  createTestTeacher,
-} from '../support/factories';
+import { createBookedClass } from '../support/factories';
 import { enterText, pressButton, pressControl, pressTab } from '../support/interactions';
+import { openHub } from '../support/navigation';
 import { advanceTime, renderAppAs } from '../support/renderApp';
 
 async function createPastBooking() {
-  const [teacher, student] = [await createTestTeacher(), await createTestStudent()];
-  const booking = await createTestBooking(await createTestClass({ teacher, durationMin: 90 }), {
-    student,
-  });
+  const { teacher, student, booking } = await createBookedClass({ durationMin: 90 });
   await advanceTime({ days: 5 });
   return { teacher, student, booking };
 }
@@ -24,8 +17,7 @@ async function createReviewedBooking() {
 }
 
 async function openPastBookings({ student }) {
-  renderAppAs(student);
-  await pressTab('My Space');
+  await openHub(student);
   await pressTab('Past');
 }
 

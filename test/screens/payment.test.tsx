@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestClass, createTestStudent, createTestTeacher } from '../support/factories';
-import { enterText, pressButton, pressControl, pressTab } from '../support/interactions';
+import { enterText, pressButton, pressControl } from '../support/interactions';
+import { openHub } from '../support/navigation';
 import {
   createPaidBooking,
   createPaidClass,
@@ -77,8 +78,7 @@ describe('paying', () => {
     const { student, checkoutUrl } = await createPendingBooking(
       (await createPaidClass()).yogaClass,
     );
-    const device = renderAppAs(student);
-    await pressTab('My Space');
+    const device = await openHub(student);
 
     await pressButton('Finish payment');
     await pressButton('Return to checkout');
@@ -109,6 +109,17 @@ describe('payout setup', () => {
     device.setAppState('active');
 
     expect(await screen.findByText('ready')).toBeOnTheScreen();
+  });
+
+  it('shows a cash setting that was changed on another device', async () => {
+    const teacher = await createTestTeacher();
+    const device = renderAppAs(teacher, 'payouts');
+    await screen.findByRole('switch', { name: 'Cash', checked: true });
+
+    await teacher.api.patch('/me/teacher-profile', { acceptsCash: false });
+    device.setAppState('active');
+
+    expect(await screen.findByRole('switch', { name: 'Cash', checked: false })).toBeOnTheScreen();
   });
 
   it('saves a PayPal email in lower case', async () => {

@@ -90,6 +90,17 @@ describe('Edit Profile', () => {
     expect(await screen.findByText('Tadasa can’t use your camera')).toBeOnTheScreen();
   });
 
+  it('returns to an edited form that a later screen would have closed', async () => {
+    const device = await openEditProfile(await createTestStudent());
+    await enterText('Bio', 'Night owl');
+    device.receiveUrl('tadasa://notifications');
+
+    await pressButton('Find a class');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Bio')).toHaveDisplayValue('Night owl');
+  });
+
   it('leaves an edited form only after confirmation', async () => {
     await openEditProfile(await createTestStudent({ bio: 'Early riser' }));
     await enterText('Bio', 'Night owl');

@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { createTestChat } from '../support/chatFactories';
 import { createTestClass, createTestStudent } from '../support/factories';
-import {
-  enterText,
-  pressButton,
-  pressControl,
-  pressTab,
-  submitMessage,
-} from '../support/interactions';
+import { enterText, pressButton, pressControl, submitMessage } from '../support/interactions';
+import { navigateToSettings } from '../support/navigation';
 import { failRequests, renderApp, renderAppAs } from '../support/renderApp';
 
 async function openClassReport() {
@@ -81,8 +76,7 @@ it('unblocks a user in Settings', async () => {
   const { student, teacher } = await createTestChat();
   await student.api.put(`/users/${teacher.id}/block`);
   renderAppAs(student);
-  await pressTab('Profile');
-  await pressButton('Settings');
+  await navigateToSettings();
   await pressButton('Blocked people');
 
   await pressButton('Unblock Inés Ferrer');

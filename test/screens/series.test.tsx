@@ -3,13 +3,9 @@ import { fetchSavedClass, fillClassForm, openCreateClass } from '../support/clas
 import { createTestBooking, createTestStudent, createTestTeacher } from '../support/factories';
 import { enterText, pickDateOrTime, pressButton, pressControl } from '../support/interactions';
 import { dropNextResponse } from '../support/lostResponse';
+import { openEnrollments } from '../support/navigation';
 import { renderAppAs } from '../support/renderApp';
 import { createTestSeries, fetchSeriesClasses } from '../support/seriesFactories';
-
-async function openEnrollments({ teacher, classes }, classIndex) {
-  renderAppAs(teacher, `classes/${classes[classIndex].id}`);
-  await pressButton('Enrollments');
-}
 
 describe('a weekly series', () => {
   it('explains an end date that is more than 26 weeks ahead', async () => {
@@ -52,7 +48,7 @@ describe('a weekly series', () => {
   it('names the date that blocks an edit of the following classes', async () => {
     const series = await createTestSeries({ priceMinor: 1800 });
     await createTestBooking(series.classes[2]);
-    await openEnrollments(series, 0);
+    await openEnrollments({ teacher: series.teacher, yogaClass: series.classes[0] });
 
     await pressButton('Edit class');
     await enterText('Price', '20');
@@ -66,7 +62,7 @@ describe('a weekly series', () => {
 
   it('cancels a class and the following ones', async () => {
     const series = await createTestSeries();
-    await openEnrollments(series, 1);
+    await openEnrollments({ teacher: series.teacher, yogaClass: series.classes[1] });
 
     await pressButton('Cancel class');
     await pressControl('radio', 'This and following');
@@ -79,7 +75,7 @@ describe('a weekly series', () => {
 
   it('is extended by the previewed dates that were not removed', async () => {
     const series = await createTestSeries();
-    await openEnrollments(series, 0);
+    await openEnrollments({ teacher: series.teacher, yogaClass: series.classes[0] });
 
     await pressButton('Extend series');
     await pickDateOrTime('New end date', '2027-07-17');

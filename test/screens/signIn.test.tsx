@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestClass, createTestStudent, signInByApi } from '../support/factories';
-import { enterText, pressButton, pressTab } from '../support/interactions';
+import { enterText, pressButton } from '../support/interactions';
+import { navigateToSettings } from '../support/navigation';
 import { delayRequests, failRequests, renderApp, renderAppAs } from '../support/renderApp';
 import { signInWithEmail, submitEmail } from '../support/signIn';
 import { createTestDevice } from '../support/testDevice';
-import { readSignInCode } from '../support/testServer';
+import { readSignInCode, runControlAction } from '../support/testServer';
 
 const EMAIL = 'maya@example.com';
 const isCodeRequest = ({ url }) => url === '/auth/code';
@@ -25,6 +26,20 @@ describe('Welcome', () => {
     await submitEmail(EMAIL);
 
     expect(await screen.findByRole('button', { name: 'Send code', busy: true })).toBeDisabled();
+  });
+
+  it('sends one code when the return key is pressed during the request', async () => {
+    renderApp();
+    const restoreRequests = delayRequests(isCodeRequest, async () => {
+      restoreRequests();
+      await screen.findByRole('button', { name: 'Send code', busy: true });
+      fireEvent(screen.getByLabelText('Email'), 'submitEditing');
+    });
+
+    await submitEmail(EMAIL);
+    await screen.findByText('Check your email');
+
+    expect(await runControlAction('list-emails')).toHaveLength(1);
   });
 
   it('keeps the email when the server is unreachable', async () => {
@@ -76,10 +91,19 @@ describe('code entry', () => {
 
     expect(await screen.findByText('Find your practice')).toBeOnTheScreen();
   });
+
+  it('accepts the digits of an Arabic number pad', async () => {
+    renderApp();
+    await submitEmail(EMAIL);
+
+    await enterText('Six-digit code', '٤٨٢');
+
+    expect(await screen.findByDisplayValue('482')).toBeOnTheScreen();
+  });
 });
 
 describe('session', () => {
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     await createTestStudent({ email: EMAIL });
     const device = renderApp();
     await signInWithEmail(EMAIL);
@@ -110,8 +134,7 @@ describe('session', () => {
   it('ends on the device and on the server at sign-out', async () => {
     const student = await createTestStudent();
     const device = renderAppAs(student);
-    await pressTab('Profile');
-    await pressButton('Settings');
+    await navigateToSettings();
 
     await pressButton('Sign out');
     await pressButton('Yes, sign out');

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createFullClass, createWaitingStudent } from '../support/communityFactories';
 import { createTestStudent } from '../support/factories';
-import { pressButton, pressTab } from '../support/interactions';
+import { pressButton } from '../support/interactions';
+import { openHub } from '../support/navigation';
 import { renderAppAs } from '../support/renderApp';
 
 async function openHubWithOffer() {
   const { yogaClass, addSeat } = await createFullClass();
   const student = await createWaitingStudent(yogaClass);
   await addSeat();
-  renderAppAs(student);
-  await pressTab('My Space');
+  await openHub(student);
 }
 
 describe('waitlist', () => {

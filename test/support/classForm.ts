@@ -1,9 +1,8 @@
-import { enterText, pressButton, pressControl, pressTab } from './interactions';
-import { renderAppAs } from './renderApp';
+import { enterText, pressButton, pressControl } from './interactions';
+import { openHub } from './navigation';
 
 export async function openCreateClass(teacher) {
-  const device = renderAppAs(teacher);
-  await pressTab('My Space');
+  const device = await openHub(teacher);
   await pressButton('Create Class');
   return device;
 }

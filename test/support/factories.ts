@@ -73,3 +73,11 @@ export async function createTestBooking(
   const { api } = student ?? (await createTestStudent());
   return api.post(`/classes/${yogaClass.id}/bookings`, { paymentMethod });
 }
+
+/** A class with one booking, which is by cash unless the class is free. */
+export async function createBookedClass(fields = {}) {
+  const [teacher, student] = await Promise.all([createTestTeacher(), createTestStudent()]);
+  const yogaClass = await createTestClass({ teacher, ...fields });
+  const booking = await createTestBooking(yogaClass, { student });
+  return { teacher, student, yogaClass, booking };
+}
