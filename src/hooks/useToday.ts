@@ -7,7 +7,7 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** The device's `yyyy-MM-dd` date, read again when the app returns from a night in the background. */
+/** The device's `yyyy-MM-dd` date, read again on each AppState change. */
 export function useToday(): string {
   return useSyncExternalStore(subscribeToAppState, getDeviceDate);
 }

@@ -3,7 +3,7 @@ import * as Keychain from 'react-native-keychain';
 import type { TokenStorage } from '../types/deviceAdapters';
 
 const KEYCHAIN_OPTIONS = { service: 'app.tadasa.session' };
-/** On iOS the keychain survives a reinstall and AsyncStorage does not. */
+/** On iOS, a reinstall clears AsyncStorage but not the keychain. */
 const INSTALL_MARKER_KEY = 'tadasa.installMarker';
 
 export const tokenStorage: TokenStorage = {

@@ -26,7 +26,7 @@ export interface PendingLink {
   clearUrl: () => void;
 }
 
-/** Holds the latest incoming link until it is cleared, so that it survives sign-in. */
+/** Holds the latest incoming link until it is cleared, so that it can open after sign-in. */
 export function usePendingLink(): PendingLink {
   const { urlHandler } = useAdapters();
   const [url, setUrl] = useState<string | null>(null);

@@ -24,7 +24,7 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-/** The slices that survive a restart. */
+/** The slices that are saved on the device. */
 export const PERSISTED_KEYS: (keyof RootState)[] = [
   'api',
   'ownerId',

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { requestLocation } from './locationSlice';
 import { filtersChanged } from './searchSlice';
 
-/** The part of a search that survives a restart. */
+/** The persisted part of a search. */
 interface SearchPreferencesState {
   radiusKm: number | null;
   hasRequestedLocation: boolean;

@@ -4,7 +4,7 @@ import { api } from '../services/api/generatedApi';
 import type { TokenStorage } from '../types/deviceAdapters';
 import { sessionExpired, sessionRestored, signedIn, signedOut } from './sessionSlice';
 
-/** Keeps the keychain and the API cache in step with the session. */
+/** Syncs the keychain and the API cache with the session. */
 export function createSessionListener(tokenStorage: TokenStorage): Middleware {
   const { middleware, startListening } = createListenerMiddleware();
 

@@ -9,14 +9,14 @@ export interface TokenStorage {
   deleteToken: () => Promise<void>;
 }
 
-export interface StateStorage {
+interface StateStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
 }
 
 export type PhotoSource = 'camera' | 'library';
 
-export type PhotoPickerResult =
+type PhotoPickerResult =
   | { status: 'picked'; /** Holds the file in its `photo` field. */ formData: FormData }
   | { status: 'cancelled' | 'denied' | 'failed' };
 

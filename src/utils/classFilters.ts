@@ -20,7 +20,7 @@ export function isSameDateRange(first: DateRange, second: DateRange): boolean {
   return first.from === second.from && first.to === second.to;
 }
 
-/** The online format disables the radius without forgetting it. */
+/** The online format disables `radiusKm` but keeps its value. */
 export function getActiveRadiusKm({
   format,
   radiusKm,

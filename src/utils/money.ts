@@ -52,6 +52,11 @@ export function formatPrice(priceMinor: number, currency: string): string {
   return priceMinor === 0 ? 'Free' : formatShortAmount(priceMinor, currency);
 }
 
+/** "Free" or "€18.00" */
+export function formatTotal(amountMinor: number, currency: string): string {
+  return amountMinor === 0 ? 'Free' : formatMinorAmount(amountMinor, currency);
+}
+
 /** The text of an amount field, which `parseAmount` reads back: "18.00" or "18,00". */
 export function formatAmountInput(amountMinor: number, currency: string): string {
   return formatMajorUnits(amountMinor, currency, { useGrouping: false });

@@ -35,7 +35,7 @@ export function clickControl(page: Page, role, name: string | RegExp) {
   return page.getByRole(role, { name, exact: true }).last().click();
 }
 
-/** An open sheet comes last in the document, so its button wins over one of the same name. */
+/** Clicks the last button with `name`, because an open sheet comes last in the document. */
 export function clickButton(page: Page, name: string | RegExp) {
   return clickControl(page, 'button', name);
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { BookingRefusal, ClassDetail } from '../../services/api/generatedApi';
+import type { BookingRefusal, ClassDetail, PaymentMethod } from '../../services/api/generatedApi';
 import { LabelButton } from '../common/LabelButton';
-import type { PaymentMethod } from './paymentMethods';
 import { PaymentSheet } from './PaymentSheet';
 import { useBookClass } from './useBookClass';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Booking } from '../../services/api/generatedApi';
 import { getClassCity } from '../../utils/classTime';
-import { formatMinorAmount } from '../../utils/money';
+import { formatTotal } from '../../utils/money';
 import { ClassSummaryRow } from '../classes/ClassSummaryRow';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -54,9 +54,7 @@ export function BookingReceipt({ booking }: { booking: Booking }): ReactElement 
       <Divider />
       <Row gap="sm" justify="space-between" wrap>
         <AppText variant="bodyStrong">{getTotalLabel(booking)}</AppText>
-        <AppText variant="amount">
-          {amountMinor === 0 ? 'Free' : formatMinorAmount(amountMinor, currency)}
-        </AppText>
+        <AppText variant="amount">{formatTotal(amountMinor, currency)}</AppText>
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import type { Booking } from '../../services/api/generatedApi';
-import { formatMinorAmount } from '../../utils/money';
+import { formatTotal } from '../../utils/money';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
 import { StatusTag } from '../common/StatusTag';
@@ -29,11 +29,7 @@ export function BookingStatusRow({ booking }: { booking: Booking }): ReactElemen
             onPress={() => setIsCancelVisible(true)}
           />
         ) : (
-          <AppText variant="label">
-            {booking.amountMinor === 0
-              ? 'Free'
-              : formatMinorAmount(booking.amountMinor, booking.currency)}
-          </AppText>
+          <AppText variant="label">{formatTotal(booking.amountMinor, booking.currency)}</AppText>
         )}
         <CancelBookingSheet
           booking={booking}

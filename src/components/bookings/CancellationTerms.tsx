@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import type { ClassSummary } from '../../services/api/generatedApi';
+import type { ClassSummary, PaymentMethod } from '../../services/api/generatedApi';
 import { formatLocalDeadline } from '../../utils/classTime';
 import { AppText } from '../common/AppText';
-import type { PaymentMethod } from './paymentMethods';
 
 interface CancellationTermsProps {
   yogaClass: ClassSummary;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { PaymentMethod } from '../../services/api/generatedApi';
 import { radii, sizes } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
 import { RadioRow } from '../common/RadioRow';
-import { APPEARANCE_BY_METHOD, type PaymentMethod } from './paymentMethods';
+import { APPEARANCE_BY_METHOD } from './paymentMethods';
 
 const DESCRIPTION_BY_METHOD: Record<PaymentMethod, string> = {
   card: 'Secure checkout with Stripe',

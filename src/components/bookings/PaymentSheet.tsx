@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { ClassDetail } from '../../services/api/generatedApi';
+import type { ClassDetail, PaymentMethod } from '../../services/api/generatedApi';
 import { formatMinorAmount } from '../../utils/money';
 import { getFirstName } from '../../utils/textFormat';
 import { ClassSummaryRow } from '../classes/ClassSummaryRow';
@@ -8,7 +8,6 @@ import { BottomSheet, type SheetProps } from '../common/BottomSheet';
 import { LabelButton } from '../common/LabelButton';
 import { Column, Row } from '../common/Layout';
 import { CancellationTerms } from './CancellationTerms';
-import type { PaymentMethod } from './paymentMethods';
 import { PaymentOption } from './PaymentOption';
 
 interface PaymentSheetProps extends SheetProps {

@@ -1,7 +1,5 @@
-import type { ClassDetail } from '../../services/api/generatedApi';
+import type { PaymentMethod } from '../../services/api/generatedApi';
 import type { IconName } from '../common/Icon';
-
-export type PaymentMethod = ClassDetail['paymentMethods'][number];
 
 export const PAYMENT_METHODS = ['card', 'paypal', 'cash'] as const;
 

@@ -1,8 +1,11 @@
 import { useMainNavigation } from '../../navigation/useMainNavigation';
-import { useCreateBookingMutation, type ClassSummary } from '../../services/api/generatedApi';
+import {
+  useCreateBookingMutation,
+  type ClassSummary,
+  type PaymentMethod,
+} from '../../services/api/generatedApi';
 import { showErrorToast } from '../common/Toast';
 import { useCheckout } from '../payments/useCheckout';
-import type { PaymentMethod } from './paymentMethods';
 
 export interface ClassBooking {
   bookClass: (paymentMethod?: PaymentMethod) => Promise<void>;

@@ -16,7 +16,7 @@ import { MessageRow } from './MessageRow';
 /** The list follows new messages while its end is within a fifth of its height. */
 const SCROLL_POSITION = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-/** Lifts the messages with the keyboard, by the same distance as the composer's StickyFooter. */
+/** Moves the messages with the keyboard, by the same distance as the composer's StickyFooter. */
 function MessageScrollView(props: ComponentProps<typeof KeyboardChatScrollView>): ReactElement {
   return <KeyboardChatScrollView {...props} offset={useSafeAreaInsets().bottom} />;
 }

@@ -5,7 +5,7 @@ import { useMainNavigation } from '../../navigation/useMainNavigation';
 import type { BookingSummary, ClassDetail } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/metrics';
 import { formatLocalDeadline } from '../../utils/classTime';
-import { formatMinorAmount } from '../../utils/money';
+import { formatTotal } from '../../utils/money';
 import { BookButton } from '../bookings/BookButton';
 import { CancelBookingSheet } from '../bookings/CancelBookingSheet';
 import { AppText } from '../common/AppText';
@@ -23,7 +23,7 @@ function PriceLabel({
   yogaClass: ClassDetail;
 }): ReactElement {
   const isFree = priceMinor === 0;
-  const price = isFree ? 'Free' : formatMinorAmount(priceMinor, currency);
+  const price = formatTotal(priceMinor, currency);
   return (
     <Column accessible style={styles.price}>
       <Row gap="xs" align="baseline">

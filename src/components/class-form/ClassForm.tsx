@@ -61,7 +61,7 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
       }
     },
   );
-  const isBlocked = !isOnline || isUploadingPhoto;
+  const isSubmitDisabled = !isOnline || isUploadingPhoto;
   const requestScope = form.handleSubmit(() => setIsScopeVisible(true));
 
   return (
@@ -90,7 +90,7 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
               variant={isDraft ? 'tint' : 'filled'}
               grow={1}
               isLoading={pendingAction === 'save' || pendingAction === 'saveFollowing'}
-              isDisabled={isBlocked || pendingAction === 'publish'}
+              isDisabled={isSubmitDisabled || pendingAction === 'publish'}
               onPress={savedClass?.seriesId ? requestScope : () => submitClass('save')}
             />
           )}
@@ -99,7 +99,7 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
               label={isNewSeries ? 'Publish series' : 'Publish'}
               grow={1}
               isLoading={pendingAction === 'publish'}
-              isDisabled={isBlocked || pendingAction === 'save'}
+              isDisabled={isSubmitDisabled || pendingAction === 'save'}
               onPress={() => submitClass('publish')}
             />
           )}

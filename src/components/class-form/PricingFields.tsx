@@ -7,7 +7,7 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/Layout';
 import { Section } from '../common/Section';
-import { FieldPair } from '../form/FieldPair';
+import { FieldRow } from '../form/FieldRow';
 import { FormTextField } from '../form/FormTextField';
 import { SearchSelectField } from '../form/SearchSelectField';
 import { MAX_CAPACITY, type ClassFormValues } from './classFormSchema';
@@ -51,7 +51,7 @@ export function PricingFields({ isPriceLocked }: { isPriceLocked: boolean }): Re
           trailing={<CapacityStepper />}
         />
         <Column gap="sm">
-          <FieldPair>
+          <FieldRow>
             <FormTextField
               control={control}
               name="price"
@@ -65,7 +65,7 @@ export function PricingFields({ isPriceLocked }: { isPriceLocked: boolean }): Re
               isDisabled={isPriceLocked}
               {...currency}
             />
-          </FieldPair>
+          </FieldRow>
           <AppText variant="footnote" color="textSecondary">
             {isPriceLocked
               ? 'Price and currency are locked, because someone has booked.'

@@ -5,7 +5,7 @@ import { TIME_ZONE_OPTIONS } from '../../utils/timeZones';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { DateTimeField } from '../form/DateTimeField';
-import { FieldPair } from '../form/FieldPair';
+import { FieldRow } from '../form/FieldRow';
 import { PickerField } from '../form/PickerField';
 import { SearchSelectField } from '../form/SearchSelectField';
 import { useClassField } from './useClassField';
@@ -39,11 +39,11 @@ export function ScheduleFields(): ReactElement {
   return (
     <Section title="When">
       <Card gap="xl">
-        <FieldPair>
+        <FieldRow>
           <DateTimeField label="Start date" mode="date" {...date} />
           <DateTimeField label="Start time" mode="time" {...time} />
-        </FieldPair>
-        <FieldPair>
+        </FieldRow>
+        <FieldRow>
           <SearchSelectField
             label="Time zone"
             options={TIME_ZONE_OPTIONS}
@@ -51,7 +51,7 @@ export function ScheduleFields(): ReactElement {
             onChange={selectTimeZone}
           />
           <PickerField label="Duration" options={durationOptions} {...duration} />
-        </FieldPair>
+        </FieldRow>
       </Card>
     </Section>
   );

@@ -7,7 +7,7 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { LabelButton } from '../common/LabelButton';
 import { Column, Row } from '../common/Layout';
-import { TEXT_BY_LOCATION_PROBLEM } from '../search/locationProblems';
+import { TEXT_BY_LOCATION_ERROR } from '../search/locationErrors';
 import { LocationSettingsButton } from '../search/LocationSettingsButton';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestLocation } from '../../store/locationSlice';
@@ -28,7 +28,7 @@ export function LocationBanner({ onDismiss }: { onDismiss: () => void }): ReactE
   const isFallback = !origin || origin.source === 'home';
   if (!isFallback || (status !== 'denied' && status !== 'failed')) return null;
 
-  const { title, advice } = TEXT_BY_LOCATION_PROBLEM[status];
+  const { title, advice } = TEXT_BY_LOCATION_ERROR[status];
   return (
     <Card role="alert" style={styles.banner}>
       <IconTile icon="location-outline" tone="warning" />

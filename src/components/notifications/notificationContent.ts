@@ -167,8 +167,8 @@ function describeNotification(notification: Notification): string {
   if (message) return `${message.sender.displayName}: “${message.body}”`;
   if (!yogaClass) return '';
   if (!booking) return describeClassNotification(notification, yogaClass);
-  const describe = yogaClass.teacher.id === userId ? describeForTeacher : describeForStudent;
-  return describe({ ...notification, class: yogaClass, booking });
+  const describeBooking = yogaClass.teacher.id === userId ? describeForTeacher : describeForStudent;
+  return describeBooking({ ...notification, class: yogaClass, booking });
 }
 
 export function getNotificationContent(notification: Notification): NotificationContent {

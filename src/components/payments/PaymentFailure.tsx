@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useGetClassQuery, type Booking } from '../../services/api/generatedApi';
-import type { PaymentMethod } from '../bookings/paymentMethods';
+import {
+  useGetClassQuery,
+  type Booking,
+  type PaymentMethod,
+} from '../../services/api/generatedApi';
 import { PaymentSheet } from '../bookings/PaymentSheet';
 import { useBookClass } from '../bookings/useBookClass';
 import { IconHalo } from '../common/IconHalo';

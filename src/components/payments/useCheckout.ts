@@ -1,6 +1,5 @@
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useOpenCheckoutMutation } from '../../services/api/generatedApi';
-import type { PaymentMethod } from '../bookings/paymentMethods';
+import { useOpenCheckoutMutation, type PaymentMethod } from '../../services/api/generatedApi';
 import { showErrorToast } from '../common/Toast';
 
 export interface Checkout {

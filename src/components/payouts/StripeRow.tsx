@@ -27,9 +27,9 @@ function OnboardingForm({
   const openUrl = useOpenUrl();
   const [createLink, { isLoading, error }] = useCreateStripeOnboardingLinkMutation();
   const options = payouts.stripeCountries.map(({ code, name }) => ({ value: code, label: name }));
-  const likelyCountry = payouts.stripeCountry ?? getDeviceCountry();
+  const defaultCountry = payouts.stripeCountry ?? getDeviceCountry();
   const [country, setCountry] = useState(
-    options.find(({ value }) => value === likelyCountry)?.value ?? '',
+    options.find(({ value }) => value === defaultCountry)?.value ?? '',
   );
 
   async function openOnboarding(): Promise<void> {

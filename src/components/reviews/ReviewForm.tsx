@@ -45,7 +45,7 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
   });
   const { field, fieldState } = useController({ control: form.control, name: 'rating' });
 
-  function leaveForm(message: string): void {
+  function closeForm(message: string): void {
     navigation.popTo('Tabs');
     showToast('success', message);
   }
@@ -55,7 +55,7 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
       ? await updateReview({ reviewId: review.id, body })
       : await createReview({ bookingId: booking.id, body });
     if (error) showServerErrors(form, error);
-    else leaveForm(review ? 'Review updated' : 'Thank you for your review');
+    else closeForm(review ? 'Review updated' : 'Thank you for your review');
   });
 
   return (
@@ -80,7 +80,7 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
           {review && <ReviewReply reply={review.reply} />}
         </Card>
         {review && (
-          <DeleteReviewButton reviewId={review.id} onDeleted={() => leaveForm('Review deleted')} />
+          <DeleteReviewButton reviewId={review.id} onDeleted={() => closeForm('Review deleted')} />
         )}
       </ScrollContent>
       <StickyFooter>

@@ -1,40 +1,24 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsLocationPromptDue, useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { spacing } from '../../theme/metrics';
 import { formatDistance } from '../../utils/distance';
 import { CURRENCY_OPTIONS } from '../../utils/money';
 import { FORMAT_OPTIONS } from '../classes/classFormats';
 import { LevelChips } from '../classes/LevelChips';
-import { Row } from '../common/Layout';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { DateTimeField } from '../form/DateTimeField';
+import { FieldRow } from '../form/FieldRow';
 import { FormTextField } from '../form/FormTextField';
 import { SearchSelectField } from '../form/SearchSelectField';
 import type { FilterProps } from './filterFormValues';
 
 const RADII_KM = [5, 25, 100];
 const STUDENT_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
-const MIN_DATE_FIELD_WIDTH = 150;
-const MIN_PRICE_FIELD_WIDTH = 100;
-
-/** Fields of equal width, which wrap when the screen or font scale leaves no room. */
-function FieldRow({ minWidth, children }: { minWidth: number; children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <Row
-      wrap
-      align="flex-start"
-      style={{ columnGap: spacing.md, rowGap: spacing.xl, paddingTop: spacing.xs }}
-    >
-      {Children.map(children, (field) => (
-        <View style={{ flexGrow: 1, flexBasis: minWidth * fontScale }}>{field}</View>
-      ))}
-    </Row>
-  );
-}
+const MIN_DATE_FIELD_WIDTHS = [150, 150];
+const MIN_PRICE_FIELD_WIDTHS = [100, 100, 100];
 
 export function FormatFilter({ control }: FilterProps): ReactElement {
   const { value, onChange } = useController({ control, name: 'format' }).field;
@@ -78,7 +62,7 @@ function DateField({
 export function DatesFilter({ control }: FilterProps): ReactElement {
   return (
     <Section title="Date range">
-      <FieldRow minWidth={MIN_DATE_FIELD_WIDTH}>
+      <FieldRow minWidths={MIN_DATE_FIELD_WIDTHS} style={styles.fields}>
         <DateField control={control} name="dates.from" label="From" />
         <DateField control={control} name="dates.to" label="To" />
       </FieldRow>
@@ -90,7 +74,7 @@ export function PriceFilter({ control }: FilterProps): ReactElement {
   const { value, onChange } = useController({ control, name: 'price.currency' }).field;
   return (
     <Section title="Price range">
-      <FieldRow minWidth={MIN_PRICE_FIELD_WIDTH}>
+      <FieldRow minWidths={MIN_PRICE_FIELD_WIDTHS} style={styles.fields}>
         <FormTextField
           control={control}
           name="price.min"
@@ -139,3 +123,5 @@ export function DistanceFilter({ control }: FilterProps): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ fields: { paddingTop: spacing.xs } });

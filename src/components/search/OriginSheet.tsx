@@ -10,7 +10,7 @@ import { ListRow } from '../common/ListRow';
 import { showToast } from '../common/Toast';
 import { PlaceSuggestions } from '../form/PlaceSuggestions';
 import { TextField } from '../form/TextField';
-import { TEXT_BY_LOCATION_PROBLEM } from './locationProblems';
+import { TEXT_BY_LOCATION_ERROR } from './locationErrors';
 import { LocationSettingsButton } from './LocationSettingsButton';
 
 const DEFAULT_RADIUS_KM = 25;
@@ -32,7 +32,7 @@ function OriginOptions({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
     selectOrigin(null);
     const result = await dispatch(requestLocation()).unwrap();
     if (result.status === 'located') return;
-    const { title, advice } = TEXT_BY_LOCATION_PROBLEM[result.status];
+    const { title, advice } = TEXT_BY_LOCATION_ERROR[result.status];
     showToast('danger', title, advice);
   }
 
@@ -56,9 +56,7 @@ function OriginOptions({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
           icon="navigate-outline"
           title="Near me"
           description={
-            status === 'denied'
-              ? TEXT_BY_LOCATION_PROBLEM.denied.title
-              : 'Use this phone’s location'
+            status === 'denied' ? TEXT_BY_LOCATION_ERROR.denied.title : 'Use this phone’s location'
           }
           onPress={selectDevice}
         />

@@ -56,7 +56,7 @@ export function removeCalendarEvent(classId: string): AppThunk {
     });
 }
 
-/** Brings the device's calendar in line with what the server now says of a class. */
+/** Adds, updates or removes the calendar event of `yogaClass`. */
 export function syncCalendarEvent(yogaClass: ClassDetail): AppThunk {
   return async (dispatch, getState) => {
     const { id, status } = yogaClass;

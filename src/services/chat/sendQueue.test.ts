@@ -70,7 +70,7 @@ it.each([
   expect(queue.getStatuses()).toEqual([expectedStatus]);
 });
 
-it("holds back only the failed message's conversation", async () => {
+it("blocks only the failed message's conversation", async () => {
   const queue = startTestQueue();
   queue.enqueueMessage('First');
   queue.enqueueMessage('Same conversation');

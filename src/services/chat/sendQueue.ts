@@ -13,7 +13,7 @@ const ACK_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 15_000;
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['validation_failed', 'forbidden', 'blocked'];
 
-/** A failed message holds back the later ones of its conversation, so that they keep their order. */
+/** A failed message blocks the later ones of its conversation, so that they keep their order. */
 function findNextMessage(queue: QueuedMessage[]): QueuedMessage | undefined {
   const blockedConversationIds = new Set<string>();
   for (const message of queue) {

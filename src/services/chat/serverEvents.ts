@@ -7,7 +7,7 @@ import { addCachedMessage, applyReadReceipt } from './messageCache';
 
 export const notificationReceived = createAction<Notification>('notifications/received');
 
-/** Keeps the API cache in step with the server's events, and refetches what a disconnect missed. */
+/** Applies the server's events to the API cache, and refetches after a disconnect. */
 export function subscribeToServerEvents(store: AppStore, socket: ChatSocket): void {
   const { dispatch } = store;
   const { invalidateTags } = api.util;

@@ -11,7 +11,7 @@ const REFUSAL_RETRY_DELAY_MS = 3000;
 interface Connection {
   token: string;
   /** Skips the rest of a reconnection delay. */
-  reconnectNow: () => void;
+  reconnectSocket: () => void;
   close: () => void;
 }
 
@@ -28,7 +28,7 @@ function openConnection(store: AppStore, apiUrl: string, token: string): Connect
   const stopSendQueue = startSendQueue(store, socket);
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function reconnectNow(): void {
+  function reconnectSocket(): void {
     clearTimeout(retryTimer);
     if (!socket.connected) socket.disconnect().connect();
   }
@@ -36,16 +36,16 @@ function openConnection(store: AppStore, apiUrl: string, token: string): Connect
   // socket.io-client reconnects by itself, except after the server refused or closed the socket.
   socket.on('connect_error', ({ message: errorCode }) => {
     if (errorCode === 'unauthenticated') store.dispatch(sessionExpired());
-    else if (!socket.active) retryTimer = setTimeout(reconnectNow, REFUSAL_RETRY_DELAY_MS);
+    else if (!socket.active) retryTimer = setTimeout(reconnectSocket, REFUSAL_RETRY_DELAY_MS);
   });
   socket.on('disconnect', (reason) => {
     if (reason === 'io server disconnect')
-      retryTimer = setTimeout(reconnectNow, REFUSAL_RETRY_DELAY_MS);
+      retryTimer = setTimeout(reconnectSocket, REFUSAL_RETRY_DELAY_MS);
   });
 
   return {
     token,
-    reconnectNow,
+    reconnectSocket,
     close() {
       clearTimeout(retryTimer);
       stopSendQueue();
@@ -67,7 +67,7 @@ export function startSocketService(store: AppStore, apiUrl: string): () => void 
       connection?.close();
       connection = token === null ? null : openConnection(store, apiUrl, token);
     } else if (isInForeground && !wasInForeground) {
-      connection?.reconnectNow();
+      connection?.reconnectSocket();
     }
     wasInForeground = isInForeground;
   }
