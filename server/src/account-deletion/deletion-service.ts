@@ -17,15 +17,13 @@ import {
 import { cancelUpcomingClasses, lockCommitments } from './commitment-service.js';
 import { repeatErasureJob, settleDeletedAccountJob } from './deletion-jobs.js';
 import type { DeletionEffects } from './deletion-schemas.js';
-import { erasePersonalData } from './erasure-repository.js';
+import { DELETION_CANCEL_REASON, erasePersonalData } from './erasure-repository.js';
 import {
   eraseContactAndPayees,
   hasUnsettledPayments,
   insertContact,
   listManualRefunds,
 } from './settlement-repository.js';
-
-const CLASS_CANCEL_REASON = 'The teacher closed their Tadasa account.';
 
 function isPastCutoff({ status, startsAt }: BookingRow, now: Date): boolean {
   return !canStudentCancel(status, startsAt, now);
@@ -59,7 +57,7 @@ async function cancelCommitments(
   await applyEventToBookings(transaction, lateBookings, { type: 'forfeited' });
 
   await deleteUnbookedClasses(transaction, userId);
-  await cancelUpcomingClasses(transaction, userId, CLASS_CANCEL_REASON, now);
+  await cancelUpcomingClasses(transaction, userId, DELETION_CANCEL_REASON, now);
 }
 
 /** The address and the payees are kept only if a refund still needs them. */

@@ -1,6 +1,8 @@
 import { executeStatement, type Transaction } from '../database/queries.js';
+import { SELECT_BOOKING_IDS } from './settlement-repository.js';
 
 const DELETED_USER_NAME = 'Anonymous';
+export const DELETION_CANCEL_REASON = 'The teacher closed their Tadasa account.';
 
 /** A table that holds personal data needs a statement here. `$1` is the user's id. */
 const ERASURE_STATEMENTS = [
@@ -12,6 +14,9 @@ const ERASURE_STATEMENTS = [
   `DELETE FROM conversations
    WHERE $1 IN (first_member_id, second_member_id)
      AND NOT EXISTS (SELECT FROM messages WHERE conversation_id = conversations.id)`,
+  `UPDATE conversations
+   SET last_message_at = (SELECT max(sent_at) FROM messages WHERE conversation_id = conversations.id)
+   WHERE $1 IN (first_member_id, second_member_id)`,
   // Every writer locks a review before its teacher's rating. The orders rule out a deadlock.
   'SELECT FROM reviews WHERE $1 IN (student_id, teacher_id) ORDER BY id FOR UPDATE',
   `SELECT
@@ -36,6 +41,22 @@ const ERASURE_STATEMENTS = [
   'INSERT INTO teacher_profiles (user_id) VALUES ($1)',
 ];
 
+/** A cancellation reason is a teacher's free text, which can be about either side of a booking. */
+async function eraseCancelReasons(transaction: Transaction, userId: string): Promise<void> {
+  await executeStatement(
+    transaction,
+    'UPDATE classes SET cancel_reason = NULL WHERE teacher_id = $1 AND cancel_reason <> $2',
+    [userId, DELETION_CANCEL_REASON],
+  );
+  await executeStatement(
+    transaction,
+    `UPDATE bookings
+     SET cancel_reason = NULL
+     WHERE id IN (${SELECT_BOOKING_IDS}) AND cancel_reason <> $2`,
+    [userId, DELETION_CANCEL_REASON],
+  );
+}
+
 /** The `users` row stays, anonymous, for the bookings and payments that refer to it. */
 export async function erasePersonalData(
   transaction: Transaction,
@@ -43,6 +64,7 @@ export async function erasePersonalData(
   now: Date,
 ): Promise<void> {
   for (const sql of ERASURE_STATEMENTS) await executeStatement(transaction, sql, [userId]);
+  await eraseCancelReasons(transaction, userId);
   await executeStatement(
     transaction,
     `UPDATE users

@@ -12,7 +12,7 @@ export interface ManualRefund extends BookingRow {
 }
 
 /** The ids of the bookings that user `$1` made or received. */
-const SELECT_BOOKING_IDS = `
+export const SELECT_BOOKING_IDS = `
   SELECT id FROM bookings WHERE student_id = $1
   UNION ALL
   SELECT bookings.id FROM bookings JOIN classes ON classes.id = class_id WHERE teacher_id = $1`;

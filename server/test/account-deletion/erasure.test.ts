@@ -5,7 +5,11 @@ import { updateUser } from '../../src/users/user-service.js';
 import { postReport } from '../moderation/moderation-factories.js';
 import { createReviewedClass } from '../reviews/review-factories.js';
 import { postSeries } from '../series/series-factories.js';
-import { createTestBooking } from '../support/booking-factories.js';
+import {
+  createBookedClass,
+  createTestBooking,
+  fetchBooking,
+} from '../support/booking-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
 import {
   createPaidBooking,
@@ -14,7 +18,7 @@ import {
   runJobsAfter,
   submitProviderPage,
 } from '../support/payment-factories.js';
-import { anonymousApi, server } from '../support/test-server.js';
+import { advanceTime, anonymousApi, server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
 /** Every personal text of these tests contains it. */
@@ -149,6 +153,41 @@ describe('DELETE /me', () => {
     },
   );
 
+  it.each(['student', 'teacher'])(
+    "erases the reason of a student's removal with the %s's account",
+    async (role) => {
+      const bookedClass = await createBookedClass();
+      const { teacher, booking } = bookedClass;
+      await teacher.api.post(`/bookings/${booking.id}/remove`).send({ reason: MARKER }).expect(200);
+
+      await bookedClass[role].api.delete('/me').expect(204);
+
+      expect(await listTablesContaining([MARKER])).toEqual([]);
+    },
+  );
+
+  it('erases the reason of a class that the teacher cancelled earlier', async () => {
+    const { teacher, yogaClass } = await createBookedClass();
+    await teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: MARKER }).expect(200);
+    // The queued cancellation email holds the reason until it is sent.
+    await server.runDueJobs();
+
+    await teacher.api.delete('/me').expect(204);
+
+    expect(await listTablesContaining([MARKER])).toEqual([]);
+  });
+
+  it('keeps the reason of a class that the deletion cancels', async () => {
+    const { teacher, student, booking } = await createBookedClass();
+
+    await teacher.api.delete('/me').expect(204);
+    await runJobsAfter({ minutes: 5 });
+
+    expect((await fetchBooking(student, booking)).cancelReason).toBe(
+      'The teacher closed their Tadasa account.',
+    );
+  });
+
   it('ends the session', async () => {
     const student = await createTestStudent();
 
@@ -166,6 +205,19 @@ describe('DELETE /me', () => {
 
     expect((await teacher.api.get('/me/conversations')).body.items).toMatchObject([
       { otherMember: { displayName: 'Anonymous' }, lastMessage: { body: 'Bring a mat' } },
+    ]);
+  });
+
+  it('sets lastMessageAt to the time of the last remaining message', async () => {
+    const { teacher, student } = await createBookedClass();
+    await sendTestMessage(teacher, student, 'Bring a mat');
+    advanceTime({ hours: 1 });
+    await sendTestMessage(student, teacher, MARKER);
+
+    await student.api.delete('/me').expect(204);
+
+    expect((await teacher.api.get('/me/conversations')).body.items).toMatchObject([
+      { lastMessageAt: '2027-06-08T08:41:00.000Z' },
     ]);
   });
 });
