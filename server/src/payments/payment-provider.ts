@@ -50,7 +50,7 @@ export interface PaymentReference {
   paymentId?: string;
   checkoutId?: string;
   captureId?: string;
-  /** When present, the row must have this payee. */
+  /** When present, the row must have this payee or an erased one. */
   payee?: string;
 }
 

@@ -40,6 +40,7 @@ export function getPayment(database: Database, paymentId: string): Promise<Payme
   return queryRow(database, `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1`, [paymentId]);
 }
 
+/** Account deletion empties `payee`, and a refund can still fail or be made after that. */
 export function findPayment(
   database: Database,
   { paymentId, checkoutId, captureId, payee }: PaymentReference,
@@ -49,7 +50,7 @@ export function findPayment(
     `SELECT ${PAYMENT_COLUMNS}
      FROM payments
      WHERE (id = $1 OR checkout_id = $2 OR capture_id = $3)
-       AND payee = coalesce($4, payee)`,
+       AND (payee = coalesce($4, payee) OR payee = '')`,
     [paymentId, checkoutId, captureId, payee],
   );
 }

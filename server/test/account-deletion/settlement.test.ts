@@ -65,6 +65,16 @@ describe("deleting a teacher's account", () => {
     expect(await listPaymentStatuses()).toEqual(['refunded']);
   });
 
+  it('marks a refund as manual when the bank fails it after the payee is erased', async () => {
+    const { stripe } = server.provider;
+    const { teacher } = await createPaidBooking('card');
+    await deleteAndSettle(teacher);
+
+    await stripe.updateRefund(stripe.sessions[0], stripe.sessions[0].refunds[0], 'failed');
+
+    expect(await listPaymentStatuses()).toEqual(['manual_refund_required']);
+  });
+
   it('emails both sides a refund that the provider refuses', async () => {
     const { teacher, student } = await createPaidBooking('paypal', {
       paypalEmail: 'no-refunds@example.com',
