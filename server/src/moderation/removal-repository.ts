@@ -77,4 +77,10 @@ export async function clearClasses(transaction: Transaction, classIds: string[])
     'UPDATE bookings SET cancel_reason = NULL WHERE class_id = ANY($1)',
     [classIds],
   );
+  // An extension of the series would publish copies of the cleared classes.
+  await executeStatement(
+    transaction,
+    'DELETE FROM class_series WHERE id IN (SELECT series_id FROM classes WHERE id = ANY($1))',
+    [classIds],
+  );
 }

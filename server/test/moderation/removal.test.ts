@@ -132,4 +132,16 @@ describe('moderate remove, for a class', () => {
 
     expect((await student.api.get('/classes')).body.items).toEqual([]);
   });
+
+  it('prevents an extension of its series from a date that has ended', async () => {
+    const { teacher, seriesId, classes } = await createTestSeries();
+    await runJobsAfter({ days: 5 });
+    await removeContent(await createTestStudent(), 'class', classes[1]);
+
+    const response = await teacher.api
+      .post(`/series/${seriesId}/extension`)
+      .send({ endDate: '2027-07-17' });
+
+    expect(response.status).toBe(404);
+  });
 });
