@@ -58,7 +58,8 @@ export function listUpcomingClasses(
      FROM classes
      WHERE teacher_id = $1
        AND status = 'published'
-       AND starts_at + duration_min * interval '1 minute' > $2`,
+       AND starts_at + duration_min * interval '1 minute' > $2
+     ORDER BY starts_at`,
     [teacherId, now],
   );
 }

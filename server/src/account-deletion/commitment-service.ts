@@ -1,6 +1,7 @@
 import type { BookingRow } from '../bookings/booking-repository.js';
 import { cancelLockedClasses } from '../bookings/cancel-class.js';
 import { lockOwnClass } from '../classes/class-access.js';
+import { groupByKey } from '../collections/group-by-key.js';
 import type { Transaction } from '../database/queries.js';
 import { lockUser } from '../users/user-repository.js';
 import {
@@ -24,14 +25,18 @@ export async function lockCommitments(
   return { classIds, bookings: bookings.filter(({ classId }) => classIds.includes(classId)) };
 }
 
+/** The classes of a series are cancelled together, so each of its students is notified once. */
 export async function cancelUpcomingClasses(
   transaction: Transaction,
   teacherId: string,
   reason: string,
   now: Date,
 ): Promise<void> {
-  for (const { id: classId } of await listUpcomingClasses(transaction, teacherId, now)) {
-    const yogaClass = await lockOwnClass(transaction, teacherId, classId);
-    await cancelLockedClasses(transaction, [yogaClass], reason, now);
+  const classes = [];
+  for (const { id } of await listUpcomingClasses(transaction, teacherId, now)) {
+    classes.push(await lockOwnClass(transaction, teacherId, id));
+  }
+  for (const seriesClasses of groupByKey(classes, ({ id, seriesId }) => seriesId ?? id)) {
+    await cancelLockedClasses(transaction, seriesClasses, reason, now);
   }
 }

@@ -1,4 +1,4 @@
-import { groupByStudent } from '../classes/group-by-student.js';
+import { groupByKey } from '../collections/group-by-key.js';
 import type { NewNotification } from '../notifications/create-notifications.js';
 import type { BookingRow } from './booking-repository.js';
 import { getRefundDueMinor } from './booking-transitions.js';
@@ -86,13 +86,13 @@ export function listTransitionNotifications(transition: BookingTransition): NewN
   return notifications;
 }
 
-/** Of several classes cancelled together, a student is told once: of the first, with the count. */
+/** Keeps each student's first `class_cancelled` notification, and sets its `classCount`. */
 export function mergeClassCancellations(notifications: NewNotification[]): NewNotification[] {
-  const cancellations = notifications
-    .filter((notification) => notification.type === 'class_cancelled')
-    .map((notification) => ({ studentId: notification.userId, notification }));
-  const mergedCancellations = groupByStudent(cancellations).map((group) => ({
-    ...group[0].notification,
+  const cancellations = notifications.filter(
+    (notification) => notification.type === 'class_cancelled',
+  );
+  const mergedCancellations = groupByKey(cancellations, ({ userId }) => userId).map((group) => ({
+    ...group[0],
     details: { classCount: group.length },
   }));
   return [

@@ -3,8 +3,8 @@ import { getClassDetail } from '../classes/class-detail-service.js';
 import { formatClassTime } from '../classes/class-emails.js';
 import { saveClassCancellation, type ClassRow } from '../classes/class-repository.js';
 import type { ClassDetail } from '../classes/class-schemas.js';
-import { groupByStudent } from '../classes/group-by-student.js';
 import { updateSeatOffers } from '../classes/seat-offer-service.js';
+import { groupByKey } from '../collections/group-by-key.js';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Transaction } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
@@ -41,7 +41,7 @@ function buildCancellationEmails(
         paragraph: `${timeLine}\n${describeRefund(booking)}`,
       }));
   });
-  return groupByStudent(cancellations).map((studentCancellations) => {
+  return groupByKey(cancellations, ({ studentId }) => studentId).map((studentCancellations) => {
     const [{ studentId, title }] = studentCancellations;
     return {
       userId: studentId,

@@ -19,7 +19,7 @@ export async function getPastFieldsByBookingId(
        bookings.status IN ('confirmed', 'attended')
          AND reviews.id IS NULL
          AND teachers.deleted_at IS NULL AS "canReview",
-       teachers.is_teacher AS "canBookAgain",
+       teachers.is_teacher AND teachers.suspended_at IS NULL AS "canBookAgain",
        CASE WHEN classes.status = 'published' AND classes.starts_at > $2
          THEN classes.id
          ELSE (

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupByKey } from '../collections/group-by-key.js';
 import type { Transaction } from '../database/queries.js';
 import { enqueueJobs } from '../jobs/job.js';
 import {
@@ -10,7 +11,6 @@ import type { NotificationDetails } from '../notifications/notification-schemas.
 import { listActiveBookings } from './class-booking-repository.js';
 import { buildClassChangedEmail } from './class-emails.js';
 import type { ClassRow } from './class-repository.js';
-import { groupByStudent } from './group-by-student.js';
 
 type ClassChange = NonNullable<NotificationDetails['changes']>[number];
 
@@ -50,7 +50,7 @@ export async function notifyClassChanges(
 
   const notifications: NewNotification[] = [];
   const emails: UserEmail[] = [];
-  for (const bookings of groupByStudent(changedBookings)) {
+  for (const bookings of groupByKey(changedBookings, ({ studentId }) => studentId)) {
     const [{ id: bookingId, studentId: userId, yogaClass: firstClass }] = bookings;
     const changes = [...new Set(bookings.flatMap((booking) => booking.changes))];
     const details = { changes, classCount: bookings.length };

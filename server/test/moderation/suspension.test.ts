@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { createBooking } from '../../src/bookings/create-booking.js';
 import { createTestChat } from '../chat/chat-factories.js';
 import { waitForEvent } from '../realtime/test-sockets.js';
-import { fetchBooking } from '../support/booking-factories.js';
+import { createTestSeries } from '../series/series-factories.js';
+import {
+  createBookedClass,
+  createTestBooking,
+  fetchBooking,
+} from '../support/booking-factories.js';
 import { createTestClass, fetchClass } from '../support/class-factories.js';
 import { createPaidBooking, runJobsAfter } from '../support/payment-factories.js';
 import { anonymousApi, server } from '../support/test-server.js';
@@ -95,6 +100,27 @@ describe('moderate suspend', () => {
       paymentStatus: 'refunded',
       class: { status: 'cancelled' },
     });
+  });
+
+  it('sends one email to a student who booked several dates of a series', async () => {
+    const { teacher, classes } = await createTestSeries();
+    const student = await createTestStudent();
+    for (const yogaClass of classes) await createTestBooking(student, yogaClass);
+
+    await runOperatorCommand('suspend', teacher.id);
+    await server.runDueJobs();
+
+    expect(server.sentEmails.filter(({ to }) => to === student.email)).toMatchObject([
+      { text: expect.stringMatching(/12 June.*3 July/s) },
+    ]);
+  });
+
+  it("sets canBookAgain to false in the bookings of a teacher's classes", async () => {
+    const { teacher, student, booking } = await createBookedClass();
+
+    await runOperatorCommand('suspend', teacher.id);
+
+    expect((await fetchBooking(student, booking)).canBookAgain).toBe(false);
   });
 
   it("refunds a student's booking after the cutoff", async () => {
