@@ -1,4 +1,4 @@
-import express, { type Express } from 'express';
+import type { Express, RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { AppContext } from './context.js';
 import { ApiError } from './http/api-error.js';
@@ -11,14 +11,14 @@ export interface AppOptions {
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount?: number;
   /** Runs before the routes. */
-  middleware?: express.RequestHandler[];
+  middleware?: RequestHandler[];
 }
 
-export function createApp(
+export function configureApp(
+  app: Express,
   context: AppContext,
   { trustedProxyCount = 0, middleware = [] }: AppOptions,
-): Express {
-  const app = express();
+): void {
   app.set('trust proxy', trustedProxyCount);
   // Responses are `no-store`, so hashing each body would be wasted.
   app.set('etag', false);
@@ -29,5 +29,4 @@ export function createApp(
     throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
   });
   app.use(createErrorHandler(context.logger));
-  return app;
 }

@@ -1,16 +1,15 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { Logger } from 'pino';
-import { createApp, type AppOptions } from './app.js';
+import { configureApp, type AppOptions } from './app.js';
 import { chatSocketHandlers } from './chat/chat-socket-handlers.js';
 import { ConfigError } from './config.js';
 import type { AppContext, ServiceAdapters } from './context.js';
 import { assertDatabaseReachable, createPool } from './database/pool.js';
+import { createExpressServer } from './http/create-express-server.js';
+import { subscribeToNotifications } from './notifications/notification-sockets.js';
 import { acceptSocketConnections } from './realtime/socket-connections.js';
 import { startSocketServer } from './realtime/socket-server.js';
-
-/** Longer than a load balancer's usual 60 seconds, so that it never reuses a closed connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
@@ -47,7 +46,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(databaseUrl, logger, options.databasePoolSize);
   await assertDatabaseReachable(pool);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const { app, httpServer } = createExpressServer();
   const { socketServer, stopSocketServer } = await startSocketServer(
     httpServer,
     databaseUrl,
@@ -61,8 +60,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     logger,
     publicUrl: options.publicUrl ?? url,
   };
-  httpServer.on('request', createApp(context, options));
+  configureApp(app, context, options);
+  httpServer.on('request', app);
   const waitForSocketEvents = acceptSocketConnections(context, chatSocketHandlers);
+  subscribeToNotifications(context);
   socketServer.attach(httpServer);
 
   return {

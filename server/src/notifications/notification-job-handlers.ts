@@ -1,18 +1,14 @@
 import type { AppContext } from '../context.js';
 import { defineJobHandler, enqueueJob } from '../jobs/job.js';
-import { getUserRoom } from '../realtime/rooms.js';
 import {
   deliverNotificationsJob,
   retryPushJob,
   sendUserEmailJob,
   type UserEmail,
 } from './notification-jobs.js';
-import { listNotificationsById } from './notification-repository.js';
-import type {
-  Notification,
-  NotificationSettings,
-  NotificationType,
-} from './notification-schemas.js';
+import { listNotificationHeaders, type NotificationHeader } from './notification-repository.js';
+import type { NotificationSettings, NotificationType } from './notification-schemas.js';
+import { emitNotifications } from './notification-sockets.js';
 import { findEmailAddress, getChangedSettingsByUserId } from './recipient-repository.js';
 
 /** The toggle that mutes each type's push. */
@@ -33,8 +29,8 @@ const CATEGORY_BY_NOTIFICATION_TYPE: Record<NotificationType, keyof Notification
 
 async function listPushes(
   { pool }: AppContext,
-  notifications: Notification[],
-): Promise<Notification[]> {
+  notifications: NotificationHeader[],
+): Promise<NotificationHeader[]> {
   const userIds = notifications.map(({ userId }) => userId);
   const settingsByUserId = await getChangedSettingsByUserId(pool, userIds);
   return notifications.filter(({ userId, type, read }) => {
@@ -47,12 +43,10 @@ async function deliverNotifications(
   context: AppContext,
   { notificationIds }: { notificationIds: string[] },
 ): Promise<void> {
-  const { pool, pushGateway, socketServer, logger } = context;
-  const notifications = await listNotificationsById(pool, notificationIds);
+  const { pool, pushGateway, logger } = context;
+  const notifications = await listNotificationHeaders(pool, notificationIds);
   const pushes = await listPushes(context, notifications);
-  for (const notification of notifications) {
-    socketServer.to(getUserRoom(notification.userId)).emit('notification:new', notification);
-  }
+  await emitNotifications(context, notifications);
   for (const { id: notificationId, userId, type, refId } of pushes) {
     try {
       await pushGateway.send(userId, type, refId);
@@ -68,7 +62,7 @@ async function retryPush(
   context: AppContext,
   { notificationId }: { notificationId: string },
 ): Promise<void> {
-  const notifications = await listNotificationsById(context.pool, [notificationId]);
+  const notifications = await listNotificationHeaders(context.pool, [notificationId]);
   const [push] = await listPushes(context, notifications);
   if (push) await context.pushGateway.send(push.userId, push.type, push.refId);
 }

@@ -3,13 +3,11 @@ import { createPage, type Page, type PageQuery } from '../http/pagination.js';
 import { buildUserSummarySql } from '../users/user-summary-sql.js';
 import type { Notification, UnreadCount } from './notification-schemas.js';
 
+const HEADER_COLUMNS = 'id, user_id AS "userId", type, ref_id AS "refId", read';
+
 const SELECT_NOTIFICATIONS = `
   SELECT
-    id,
-    user_id AS "userId",
-    type,
-    ref_id AS "refId",
-    read,
+    ${HEADER_COLUMNS},
     created_at AS "createdAt",
     details,
     (
@@ -57,6 +55,21 @@ export function listNotificationsById(
   return queryRows(
     database,
     `${SELECT_NOTIFICATIONS} WHERE id = ANY($1) ORDER BY array_position($1, id)`,
+    [notificationIds],
+  );
+}
+
+/** What a push carries, and what routes a notification to a socket. */
+export type NotificationHeader = Pick<Notification, 'id' | 'userId' | 'type' | 'refId' | 'read'>;
+
+/** As `listNotificationsById`, without the joins. */
+export function listNotificationHeaders(
+  database: Database,
+  notificationIds: string[],
+): Promise<NotificationHeader[]> {
+  return queryRows(
+    database,
+    `SELECT ${HEADER_COLUMNS} FROM notifications WHERE id = ANY($1) ORDER BY array_position($1, id)`,
     [notificationIds],
   );
 }

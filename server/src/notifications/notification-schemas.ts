@@ -76,6 +76,7 @@ export const notificationSchema = z
   })
   .meta({ id: 'Notification' });
 export type Notification = z.output<typeof notificationSchema>;
+export type NotificationAddress = Pick<Notification, 'id' | 'userId'>;
 
 export const notificationPageSchema = createPageSchema('NotificationPage', notificationSchema);
 

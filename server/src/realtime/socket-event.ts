@@ -4,7 +4,7 @@ import type { Session } from '../auth/session-service.js';
 import type { Message, ReadReceipt } from '../chat/chat-schemas.js';
 import type { AppContext } from '../context.js';
 import { parseInput } from '../http/parse-input.js';
-import type { Notification } from '../notifications/notification-schemas.js';
+import type { Notification, NotificationAddress } from '../notifications/notification-schemas.js';
 
 /** A client can send anything, so its arguments are `unknown` until a schema has parsed them. */
 type ClientEvents = Record<string, (...eventArguments: unknown[]) => void>;
@@ -15,8 +15,13 @@ interface ServerEvents {
   'notification:new': (notification: Notification) => void;
 }
 
-export type SocketServer = Server<ClientEvents, ServerEvents, never, Session>;
-export type ClientSocket = Socket<ClientEvents, ServerEvents, never, Session>;
+/** Events between server processes. */
+interface ProcessEvents {
+  'notifications:created': (addresses: NotificationAddress[]) => void;
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, ProcessEvents, Session>;
+export type ClientSocket = Socket<ClientEvents, ServerEvents, ProcessEvents, Session>;
 
 interface HandlerInput<Payload> extends Session {
   context: AppContext;

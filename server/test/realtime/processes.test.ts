@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createTestChat, emitMessage } from '../chat/chat-factories.js';
+import { insertBookedClass } from '../notifications/notification-factories.js';
 import { startServerProcess } from '../support/server-process.js';
 import { startTestServer } from '../support/start-test-server.js';
 import { server } from '../support/test-server.js';
@@ -40,6 +41,20 @@ describe('two server processes', () => {
     const { id, sentAt } = await student.sendMessage(body);
 
     expect(await delivery).toMatchObject({ id, sentAt, body });
+  });
+
+  it('deliver a notification to a socket on each', async () => {
+    const { student, notifyStudent } = await insertBookedClass();
+    const secondProcess = await startServerProcess();
+    const sockets = [await connectSocket(student), await connectSocket(student, secondProcess.url)];
+    const deliveries = sockets.map((socket) => waitForEvent(socket, 'notification:new'));
+
+    await notifyStudent();
+
+    expect(await Promise.all(deliveries)).toMatchObject([
+      { type: 'payment_received' },
+      { type: 'payment_received' },
+    ]);
   });
 
   it('close the socket on one when its session signs out on the other', async () => {
