@@ -1,4 +1,5 @@
 import { secondsInHour } from 'date-fns/constants';
+import pLimit from 'p-limit';
 import type { Pool } from 'pg';
 import sharp from 'sharp';
 import { ApiError } from '../http/api-error.js';
@@ -14,6 +15,9 @@ const UPLOADS_PER_USER: RateLimit = {
   maxCount: 60,
   windowSeconds: secondsInHour,
 };
+
+/** Each concurrent encoding takes tens of megabytes, and one of the 4 threads that DNS lookups share. */
+const runSerially = pLimit(1);
 
 function throwInvalidPhoto(): never {
   throw new ApiError('photo_invalid', `photo does not decode as ${SUPPORTED_FORMATS.join(', ')}`);
@@ -45,5 +49,5 @@ async function encodeJpeg(inputBytes: Buffer): Promise<Buffer> {
 
 export async function uploadPhoto(pool: Pool, userId: string, inputBytes: Buffer): Promise<Photo> {
   await consumeRateLimit(pool, UPLOADS_PER_USER, userId);
-  return insertPhoto(pool, userId, await encodeJpeg(inputBytes), new Date());
+  return insertPhoto(pool, userId, await runSerially(encodeJpeg, inputBytes), new Date());
 }
