@@ -25,6 +25,7 @@ function TeacherHubSubscription(): null {
 export function BackgroundSubscriptions(): ReactElement {
   const { isTeacher } = useCurrentUser();
   const { data } = pagedApi.useListMyBookingPagesInfiniteQuery({ period: 'upcoming' });
+  pagedApi.endpoints.listMyWaitlistPages.useInfiniteQuerySubscription(undefined);
   const calendarEntries = useAppSelector((state) => state.calendar.entries);
   const bookings = data?.pages[0]?.items ?? [];
   const classIds = new Set([...bookings, ...calendarEntries].map(({ classId }) => classId));

@@ -3,11 +3,12 @@ import { ScrollView } from 'react-native';
 import { ClassDetailBody } from '../components/class-detail/ClassDetailBody';
 import { ClassDetailCover, COVER_HEIGHT } from '../components/class-detail/ClassDetailCover';
 import { ClassDetailFooter } from '../components/class-detail/ClassDetailFooter';
-import { OverlayHeader, useScrollThreshold } from '../components/common/OverlayHeader';
+import { OverlayHeader } from '../components/common/OverlayHeader';
 import { PlaceholderScreen } from '../components/common/PlaceholderScreen';
 import { Screen } from '../components/common/Screen';
 import { ShareButton } from '../components/share/ShareButton';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useScrollThreshold } from '../hooks/useScrollThreshold';
 import type { MainScreenProps } from '../navigation/routeTypes';
 import { useGetClassQuery } from '../services/api/generatedApi';
 

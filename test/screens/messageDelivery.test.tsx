@@ -84,17 +84,24 @@ it("does not send the previous user's queue from another user's session", async 
   await waitForStoredBodies(chat, ['Hello', 'From Inés']);
 });
 
-it('shows why a message was refused, and deletes it after a confirmation', async () => {
-  const chat = await queueMessagesAndCloseApp('Invalid');
-  const storedQueue = await AsyncStorage.getItem(SEND_QUEUE_KEY);
-  await AsyncStorage.setItem(SEND_QUEUE_KEY, storedQueue.replace('Invalid', 'a'.repeat(2001)));
-  renderAppAs(chat.student, chat.path);
-  await screen.findByText(/^not sent · .*too long/i);
+describe('a refused message', () => {
+  beforeEach(async () => {
+    const chat = await queueMessagesAndCloseApp('Invalid');
+    const storedQueue = await AsyncStorage.getItem(SEND_QUEUE_KEY);
+    await AsyncStorage.setItem(SEND_QUEUE_KEY, storedQueue.replace('Invalid', 'a'.repeat(2001)));
+    renderAppAs(chat.student, chat.path);
+  });
 
-  await pressButton('Delete unsent message');
-  await pressButton('Delete message');
+  it('shows the cause', async () => {
+    expect(await screen.findByText(/^not sent · .*too long/i)).toBeOnTheScreen();
+  });
 
-  await waitFor(() => expect(screen.queryByText(/^not sent/)).not.toBeOnTheScreen());
+  it('is deleted after a confirmation', async () => {
+    await pressButton('Delete unsent message');
+    await pressButton('Delete message');
+
+    await waitFor(() => expect(screen.queryByText(/^not sent/)).not.toBeOnTheScreen());
+  });
 });
 
 it('warns that signing out deletes an unsent message', async () => {

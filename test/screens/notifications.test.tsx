@@ -27,17 +27,27 @@ describe('Notifications', () => {
     expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
   });
 
-  it('opens the class of a reminder from the bell and marks the reminder as read', async () => {
-    const { student } = await createCashBooking();
-    await setCurrentTime(new Date('2027-06-11T07:01:00Z'));
-    renderAppAs(student);
-    await pressButton('Notifications, 1 unread');
+  describe('a pressed reminder', () => {
+    beforeEach(async () => {
+      const { student } = await createCashBooking();
+      await setCurrentTime(new Date('2027-06-11T07:01:00Z'));
+      renderAppAs(student);
+      await pressButton('Notifications, 1 unread');
 
-    await pressButton(/^Class in 24 hours · unread/);
+      await pressButton(/^Class in 24 hours · unread/);
+    });
 
-    expect(await screen.findByText('1/10 enrolled')).toBeOnTheScreen();
-    await pressButton('Back');
-    expect(await screen.findByLabelText(/^Class in 24 hours · 08:0/)).toBeOnTheScreen();
+    it('opens its class', async () => {
+      expect(await screen.findByText('1/10 enrolled')).toBeOnTheScreen();
+    });
+
+    it('is marked as read', async () => {
+      await screen.findByText('1/10 enrolled');
+
+      await pressButton('Back');
+
+      expect(await screen.findByLabelText(/^Class in 24 hours · 08:0/)).toBeOnTheScreen();
+    });
   });
 
   it('opens the booking as ended when cash was received after the class', async () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openCreateClass } from '../support/classForm';
+import { createFullClass, createWaitingStudent } from '../support/communityFactories';
 import {
   createBookedClass,
   createTestClass,
@@ -41,6 +42,15 @@ describe('offline from a cold start', () => {
     await pressButton(/Next up/);
 
     expect(await screen.findByText('Ring the top bell.')).toBeOnTheScreen();
+  });
+
+  it('shows a waitlist entry although the hub was not opened online', async () => {
+    const { yogaClass } = await createFullClass();
+    await restartOffline(await createWaitingStudent(yogaClass), 'listMyWaitlistPages');
+
+    await pressTab('My Space');
+
+    expect(await screen.findByText('#1 in line')).toBeOnTheScreen();
   });
 
   it('shows the saved results of a radius after the device has moved', async () => {

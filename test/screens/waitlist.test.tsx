@@ -13,15 +13,24 @@ async function openHubWithOffer() {
 }
 
 describe('waitlist', () => {
-  it('shows the position after joining, and keeps "Full" disabled', async () => {
-    const { yogaClass } = await createFullClass();
-    await createWaitingStudent(yogaClass);
-    renderAppAs(await createTestStudent(), `classes/${yogaClass.id}`);
+  describe('after joining', () => {
+    beforeEach(async () => {
+      const { yogaClass } = await createFullClass();
+      await createWaitingStudent(yogaClass);
+      renderAppAs(await createTestStudent(), `classes/${yogaClass.id}`);
 
-    await pressButton('Join waitlist');
+      await pressButton('Join waitlist');
+    });
 
-    expect(await screen.findByText('#2 in line')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Full' })).toBeDisabled();
+    it('shows the position', async () => {
+      expect(await screen.findByText('#2 in line')).toBeOnTheScreen();
+    });
+
+    it('keeps "Full" disabled', async () => {
+      await screen.findByText('You’re on the waitlist');
+
+      expect(screen.getByRole('button', { name: 'Full' })).toBeDisabled();
+    });
   });
 
   it('books an offered seat from the hub', async () => {

@@ -1,20 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../theme/metrics';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { StackHeader } from './StackHeader';
-
-/** Returns whether the content has scrolled past `offsetY`, and the `onScroll` that tracks it. */
-export function useScrollThreshold(offsetY: number): [boolean, ScrollViewProps['onScroll']] {
-  const [isPastOffset, setIsPastOffset] = useState(false);
-  return [
-    isPastOffset,
-    ({ nativeEvent }) => setIsPastOffset(nativeEvent.contentOffset.y >= offsetY),
-  ];
-}
 
 type ButtonVariant = 'floating' | 'header';
 

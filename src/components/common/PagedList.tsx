@@ -65,8 +65,9 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
-  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), relatedQuery?.refetch()]);
-  const refreshControl = usePullToRefresh(refetch);
+  const refetchQueries = (): Promise<unknown> =>
+    Promise.all([query.refetch(), relatedQuery?.refetch()]);
+  const refreshControl = usePullToRefresh(refetchQueries);
 
   return (
     <FlashList
@@ -77,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
         items ? (
           emptyState
         ) : (
-          <QueryPlaceholder query={{ ...query, refetch }} errorTitle={errorTitle} />
+          <QueryPlaceholder query={{ ...query, refetch: refetchQueries }} errorTitle={errorTitle} />
         )
       }
       ListFooterComponent={items && <NextPageStatus query={query} />}
