@@ -17,6 +17,8 @@ import {
 
 const SCANNED_ROWS_PER_RESULT = 200;
 const MAX_SCANNED_ROW_COUNT = 30_000;
+/** One Latin letter occurs in so many classes that a scan is faster than the n-gram index. */
+const UNSELECTIVE_TERM_PATTERN = /^[a-z]$/;
 
 /** The columns of `class_search` that its time, grid and point indexes all include. */
 const INDEXED_COLUMNS = raw(
@@ -42,7 +44,7 @@ function buildSoonestRowsQuery(source: Sql, condition: Sql, limit: number): Sql 
 export function listSoonestMatchQueries(search: ClassSearch, limit: number): Sql[] {
   const table = sql`class_search`;
   const condition = buildSearchCondition(search);
-  const terms = listSearchTerms(search);
+  const terms = listSearchTerms(search).filter((term) => !UNSELECTIVE_TERM_PATTERN.test(term));
   if (terms.length === 0 && !search.bounds) return [buildSoonestRowsQuery(table, condition, limit)];
 
   const scannedRowCount = Math.min(limit * SCANNED_ROWS_PER_RESULT, MAX_SCANNED_ROW_COUNT);

@@ -31,13 +31,17 @@ export async function buildEarningsCsv(
     const formatAmount = (amountMinor: number): string =>
       formatDecimalAmount({ amountMinor, currency: row.currency }).replace('.', decimalSeparator);
     return {
-      ...row,
+      date: row.date,
+      classTitle: row.classTitle,
+      studentName: row.studentName,
       methodLabel: LABEL_BY_METHOD[row.paymentMethod],
+      currency: row.currency,
       receivedMinor: formatAmount(row.receivedMinor),
       refundedMinor: formatAmount(row.refundedMinor),
       refundDueMinor: formatAmount(row.refundDueMinor),
       netMinor: formatAmount(row.netMinor),
       cashToCollectMinor: formatAmount(row.cashToCollectMinor),
+      bookingId: row.bookingId,
     };
   });
   return stringify(records, {

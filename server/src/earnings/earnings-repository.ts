@@ -1,4 +1,4 @@
-import { queryRows, type Database } from '../database/queries.js';
+import { queryRowsUnprepared, type Database } from '../database/queries.js';
 import type { PaymentMethod } from '../money/payment-methods.js';
 import type { EarningsTotals, MonthRange } from './earnings-schemas.js';
 
@@ -75,7 +75,7 @@ export function listClassEarnings(
   teacherId: string,
   { firstMonth, lastMonth }: MonthRange,
 ): Promise<ClassEarningsRow[]> {
-  return queryRows(
+  return queryRowsUnprepared(
     database,
     `SELECT ${ENTRY_TOTAL_COLUMNS} ${FROM_ENTRIES}
      GROUP BY classes.id, entries.method`,
@@ -89,7 +89,7 @@ export function listBookingEarnings(
   teacherId: string,
   { firstMonth, lastMonth }: MonthRange,
 ): Promise<BookingEarningsRow[]> {
-  return queryRows(
+  return queryRowsUnprepared(
     database,
     `SELECT
        bookings.id AS "bookingId",

@@ -16,7 +16,7 @@ export function selectRowsInRange<Row extends ClassStart>(
     const date = dateByStart.get(startKey) ?? getClassDate(row).toString();
     dateByStart.set(startKey, date);
     const month = date.slice(0, 'yyyy-MM'.length);
-    return month < firstMonth || month > lastMonth ? [] : [{ ...row, date, month }];
+    return month < firstMonth || month > lastMonth ? [] : [{ date, month, ...row }];
   });
 }
 
