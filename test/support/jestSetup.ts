@@ -14,9 +14,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-// React's development build captures a stack for every element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 10;
-
 /** Everything but Date: requests to the server need real timers. */
 const REAL_TIMER_APIS = [
   'hrtime',
