@@ -8,6 +8,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { startSocketService } from './src/services/chat/socketService';
 import { createAppStore } from './src/store/createAppStore';
 import { subscribeToDeviceEvents } from './src/store/deviceEvents';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 
 export function App(environment: AppEnvironment): ReactElement {
   const [store] = useState(() => createAppStore(environment));
@@ -21,9 +22,11 @@ export function App(environment: AppEnvironment): ReactElement {
       <EnvironmentContext value={environment}>
         <Provider store={store}>
           <KeyboardProvider>
-            <ToastHost>
-              <RootNavigator />
-            </ToastHost>
+            <ThemeProvider>
+              <ToastHost>
+                <RootNavigator />
+              </ToastHost>
+            </ThemeProvider>
           </KeyboardProvider>
         </Provider>
       </EnvironmentContext>

@@ -81,7 +81,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onHeader,
     boxShadow: shadows.floating,
   },
 }));

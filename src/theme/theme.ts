@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkColors, lightColors, type ColorName } from './colors';
 
 export interface Theme {
@@ -10,7 +11,7 @@ export interface Theme {
 
 const FLOATING_SHADOW = '0 6px 20px #10302A2B';
 
-const lightTheme: Theme = {
+export const lightTheme: Theme = {
   scheme: 'light',
   colors: lightColors,
   shadows: {
@@ -20,14 +21,16 @@ const lightTheme: Theme = {
   },
 };
 
-const darkTheme: Theme = {
+export const darkTheme: Theme = {
   scheme: 'dark',
   colors: darkColors,
   shadows: { floating: FLOATING_SHADOW },
 };
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme, and returns the hook that selects the current one. */

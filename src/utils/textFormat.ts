@@ -1,6 +1,9 @@
 import { getDeviceLocale } from './deviceLocale';
 import { getNumberFormatter } from './intlFormatters';
 
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+
 export function formatNumber(value: number): string {
   return getNumberFormatter(getDeviceLocale()).format(value);
 }
@@ -44,4 +47,9 @@ export function getInitials(displayName: string): string {
 /** "https://example.com/" gives "example.com". */
 export function formatLink(url: string): string {
   return url.replace(/^https:\/\/([^/]+)(\/$)?/, '$1');
+}
+
+/** An English sentence that starts with an Arabic or Hebrew name would otherwise run right to left. */
+export function forceLeftToRight(sentence: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(sentence) ? LEFT_TO_RIGHT_MARK + sentence : sentence;
 }

@@ -37,8 +37,11 @@ export function getClassListText(
   if (variant === 'teacher') {
     return {
       start: formatInstant(yogaClass.startsAt, 'shortDate', yogaClass.timeZone),
-      startDetail: duration,
-      subtitle: joinDetails(formatClassTime(yogaClass), localStart ?? yogaClass.categoryName),
+      startDetail: preventWrapping(duration),
+      subtitle: joinDetails(
+        formatClassTime(yogaClass),
+        localStart ? preventWrapping(localStart) : yogaClass.categoryName,
+      ),
     };
   }
   return {

@@ -110,12 +110,18 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   handle: { width: 36, height: 4, marginTop: spacing.sm, backgroundColor: colors.divider },
-  titleRow: { paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
+  titleRow: { paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.xs },
   content: {
     gap: spacing.lg,
     paddingHorizontal: sizes.screenPadding,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenPadding,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
 }));

@@ -11,6 +11,7 @@ import { FooterHeightContext } from '../../contexts/FooterHeightContext';
 import { getErrorMessage, type RequestError } from '../../services/api/errorMessages';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/theme';
+import { forceLeftToRight } from '../../utils/textFormat';
 import { AppText } from './AppText';
 import { EntranceView } from './EntranceView';
 import { Icon } from './Icon';
@@ -58,11 +59,11 @@ function Toast({ message: options }: { message: MessageOptions }): ReactElement 
         <Icon name={ICON_BY_KIND[kind]} size={22} color="onInverse" />
         <Column flex={1}>
           <AppText variant="label" color="onInverse">
-            {message}
+            {forceLeftToRight(message)}
           </AppText>
           {description ? (
             <AppText variant="footnote" color="onInverse" numberOfLines={4}>
-              {description}
+              {forceLeftToRight(description)}
             </AppText>
           ) : null}
         </Column>

@@ -31,5 +31,5 @@ export function PracticeSummaryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+  card: { marginBottom: spacing.md, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Notification } from '../../services/api/generatedApi';
 import { sizes } from '../../theme/metrics';
 import { formatPastTime } from '../../utils/pastTime';
-import { joinDetails } from '../../utils/textFormat';
+import { forceLeftToRight, joinDetails } from '../../utils/textFormat';
 import { AppText } from '../common/AppText';
 import { Disc } from '../common/Disc';
 import { IconTile } from '../common/IconTile';
@@ -47,7 +47,7 @@ export const NotificationRow = memo(function NotificationRow({
             color={isUnread ? 'textPrimary' : 'textSecondary'}
             numberOfLines={notification.message ? 2 : undefined}
           >
-            {text}
+            {forceLeftToRight(text)}
           </AppText>
         </Column>
       </Row>

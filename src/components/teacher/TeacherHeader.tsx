@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   statistics: {
     marginTop: -CARD_OVERLAP,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
 });
