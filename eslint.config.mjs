@@ -45,7 +45,7 @@ export default defineConfig(
   { ignores: ['server', 'android', 'ios', 'build', '.expo', 'src/services/api/generatedApi.ts'] },
   js.configs.recommended,
   tseslint.configs.strict,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   {
     files: ['**/*.js'],
     languageOptions: {

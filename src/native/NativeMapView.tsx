@@ -61,8 +61,9 @@ export function NativeMapView({
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(visibleRegion) => onRegionChange?.(convertToRegion(visibleRegion))}
       onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press')
+        if (nativeEvent.action !== 'marker-press') {
           onPress?.(convertToGeoPoint(nativeEvent.coordinate));
+        }
       }}
       style={StyleSheet.absoluteFill}
     >

@@ -13,10 +13,11 @@ import { SignInNavigator } from './SignInNavigator';
 
 function SignedInRoot({ pendingLink }: { pendingLink: PendingLink }): ReactElement {
   const { data: user, error, isFetching, refetch } = useGetMeQuery();
-  if (!user)
+  if (!user) {
     return (
       <LaunchScreen failure={error && !isFetching ? { error, onRetry: refetch } : undefined} />
     );
+  }
   return (
     <CurrentUserContext value={user}>
       <MainNavigator pendingLink={pendingLink} />

@@ -44,10 +44,11 @@ export function AnnouncementScreen({
     const newAnnouncement = lastAttempt?.body === body ? lastAttempt : { body, tempId: nanoid() };
     setLastAttempt(newAnnouncement);
     const { data, error } = await sendAnnouncement({ classId, newAnnouncement });
-    if (error) showServerErrors(form, error);
-    else if (data.recipientCount === 0)
+    if (error) {
+      showServerErrors(form, error);
+    } else if (data.recipientCount === 0) {
       form.setError('body', { message: 'There are no confirmed students to send this to' });
-    else {
+    } else {
       navigation.popTo('Enrollments', { classId });
       showToast('success', `Sent to ${formatCount(data.recipientCount, 'student')}`);
     }

@@ -19,10 +19,11 @@ export function BookingScreen({ route }: MainScreenProps<'Booking'>): ReactEleme
     { pollingInterval: isPending ? PENDING_POLL_INTERVAL_MS : 0, skipPollingIfUnfocused: true },
   );
 
-  if (!booking)
+  if (!booking) {
     return (
       <PlaceholderScreen title="Booking" query={query} errorTitle="We couldn’t load your booking" />
     );
+  }
   if (
     (isPending && booking.paymentStatus === 'failed') ||
     booking.cancellationCause === 'payment_failed'
@@ -30,7 +31,8 @@ export function BookingScreen({ route }: MainScreenProps<'Booking'>): ReactEleme
     return <PaymentFailure booking={booking} />;
   }
   if (booking.status === 'cancelled') return <BookingCancellation booking={booking} />;
-  if (booking.paymentDeadline)
+  if (booking.paymentDeadline) {
     return <PaymentWaiting booking={booking} deadline={booking.paymentDeadline} />;
+  }
   return <BookingConfirmation booking={booking} />;
 }

@@ -18,10 +18,11 @@ export function ClassDetailScreen({ route }: MainScreenProps<'ClassDetail'>): Re
   const [isCollapsed, handleScroll] = useScrollThreshold(COVER_HEIGHT / 2);
 
   const yogaClass = query.error?.code === 'not_found' ? undefined : query.currentData;
-  if (!yogaClass)
+  if (!yogaClass) {
     return (
       <PlaceholderScreen title="Class" query={query} errorTitle="We couldn’t load this class" />
     );
+  }
 
   return (
     <Screen>

@@ -22,8 +22,9 @@ export function ConversationScreen({
   const [isSelectingMessage, setIsSelectingMessage] = useState(false);
   const query = useGetConversationQuery({ conversationId });
   const conversation = query.currentData;
-  if (!conversation)
+  if (!conversation) {
     return <PlaceholderScreen title="Chat" query={query} errorTitle="We couldn’t load this chat" />;
+  }
 
   const otherMemberName = getFirstName(conversation.otherMember.displayName);
   const reportMessage = (subjectId: string, excerpt: string): void => {

@@ -8,7 +8,7 @@ import { useGetPayoutsQuery } from '../services/api/generatedApi';
 
 export function CreateClassScreen(): ReactElement {
   const query = useGetPayoutsQuery();
-  if (!query.data)
+  if (!query.data) {
     return (
       <PlaceholderScreen
         title="Create Class"
@@ -16,6 +16,7 @@ export function CreateClassScreen(): ReactElement {
         errorTitle="We couldn’t open the form"
       />
     );
+  }
   return (
     <Screen>
       <StackHeader title="Create Class" exit="close" />

@@ -9,7 +9,7 @@ import { useGetClassQuery } from '../services/api/generatedApi';
 
 export function DuplicateClassScreen({ route }: MainScreenProps<'DuplicateClass'>): ReactElement {
   const query = useGetClassQuery(route.params);
-  if (!query.currentData)
+  if (!query.currentData) {
     return (
       <PlaceholderScreen
         title="Duplicate Class"
@@ -17,6 +17,7 @@ export function DuplicateClassScreen({ route }: MainScreenProps<'DuplicateClass'
         errorTitle="We couldn’t load this class"
       />
     );
+  }
   return (
     <Screen>
       <StackHeader title="Duplicate Class" exit="close" />

@@ -36,7 +36,7 @@ export function EnrollmentsScreen({
   const [isManaging, setIsManaging] = useState(false);
 
   const yogaClass = classQuery.currentData;
-  if (!yogaClass)
+  if (!yogaClass) {
     return (
       <PlaceholderScreen
         title="Enrollments"
@@ -44,6 +44,7 @@ export function EnrollmentsScreen({
         errorTitle="We couldn’t load this class"
       />
     );
+  }
 
   const totals = query.currentData?.pages[0]?.totals;
   const canManage = enrollments?.some(({ canRemove }) => canRemove);

@@ -11,7 +11,7 @@ export function ExtendSeriesScreen({
   navigation,
 }: MainScreenProps<'ExtendSeries'>): ReactElement {
   const query = useGetClassSeriesQuery(route.params);
-  if (!query.currentData)
+  if (!query.currentData) {
     return (
       <PlaceholderScreen
         title="Extend Series"
@@ -19,6 +19,7 @@ export function ExtendSeriesScreen({
         errorTitle="We couldn’t load this series"
       />
     );
+  }
   return (
     <Screen>
       <StackHeader title="Extend Series" exit="close" />

@@ -10,7 +10,7 @@ import { useGetBookingQuery } from '../services/api/generatedApi';
 export function WriteReviewScreen({ route }: MainScreenProps<'WriteReview'>): ReactElement {
   const query = useGetBookingQuery({ bookingId: route.params.bookingId });
   const booking = query.currentData;
-  if (!booking)
+  if (!booking) {
     return (
       <PlaceholderScreen
         title="Your review"
@@ -18,6 +18,7 @@ export function WriteReviewScreen({ route }: MainScreenProps<'WriteReview'>): Re
         errorTitle="We couldn’t load this booking"
       />
     );
+  }
 
   return (
     <Screen>

@@ -28,8 +28,9 @@ export function formatInstant(
 ): string {
   const date = new Date(instant);
   const options: Intl.DateTimeFormatOptions = { ...OPTIONS_BY_STYLE[style], timeZone };
-  if (options.month && date.getUTCFullYear() !== new Date().getUTCFullYear())
+  if (options.month && date.getUTCFullYear() !== new Date().getUTCFullYear()) {
     options.year = 'numeric';
+  }
   return getDateFormatter(getDeviceLocale(), options).format(date);
 }
 

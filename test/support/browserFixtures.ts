@@ -26,8 +26,9 @@ export const test = baseTest.extend({
 /** Opens the preview, signed in as `user` if given. `linkPath` is a link such as `classes/<id>`. */
 export async function openApp(page: Page, user?: { token: string }, linkPath?: string) {
   await page.clock.setSystemTime(TEST_START_TIME);
-  if (user)
+  if (user) {
     await page.addInitScript((token) => localStorage.setItem('preview.token', token), user.token);
+  }
   await page.goto(`/phone.html?apiUrl=${getServerUrl()}${linkPath ? `#tadasa://${linkPath}` : ''}`);
 }
 

@@ -23,8 +23,9 @@ export function BookButton({ yogaClass }: { yogaClass: ClassDetail }): ReactElem
     setIsSheetVisible(false);
   }
 
-  if (bookingRefusal)
+  if (bookingRefusal) {
     return <LabelButton label={LABEL_BY_REFUSAL[bookingRefusal] ?? 'Unavailable'} isDisabled />;
+  }
   return (
     <>
       <LabelButton

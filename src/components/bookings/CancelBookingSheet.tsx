@@ -5,10 +5,12 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { showToast } from '../common/Toast';
 
 function describeCancellation({ paymentMethod, paymentStatus }: BookingSummary): string {
-  if (paymentMethod === null || paymentStatus !== 'paid')
+  if (paymentMethod === null || paymentStatus !== 'paid') {
     return 'Your spot will be released for someone else.';
-  if (paymentMethod === 'cash')
+  }
+  if (paymentMethod === 'cash') {
     return 'Your spot will be released, and the teacher will return your cash.';
+  }
   return 'Your spot will be released, and you’ll be refunded in full.';
 }
 

@@ -6,8 +6,9 @@ import { getFirstName } from '../../utils/textFormat';
 export function getBookingNote(booking: Booking): string | undefined {
   const { refundDueMinor, currency, cancelReason, cancellationCause } = booking;
   const teacherName = getFirstName(booking.class.teacher.displayName);
-  if (refundDueMinor > 0)
+  if (refundDueMinor > 0) {
     return `${teacherName} owes you ${formatMinorAmount(refundDueMinor, currency)}`;
+  }
   if (cancelReason !== null) return `${teacherName} cancelled: “${cancelReason}”`;
   return cancellationCause === 'expired' ? 'The time to pay ran out' : undefined;
 }

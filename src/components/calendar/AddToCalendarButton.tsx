@@ -46,7 +46,7 @@ export function AddToCalendarButton({
   }
 
   const buttonProps = { ...appearance, size: 'compact' } as const;
-  if (eventId)
+  if (eventId) {
     return (
       <LabelButton
         {...buttonProps}
@@ -55,7 +55,8 @@ export function AddToCalendarButton({
         onPress={addToCalendar}
       />
     );
-  if (isExportOffered)
+  }
+  if (isExportOffered) {
     return (
       <LabelButton
         {...buttonProps}
@@ -64,6 +65,7 @@ export function AddToCalendarButton({
         onPress={exportFile}
       />
     );
+  }
   return (
     <LabelButton
       {...buttonProps}

@@ -36,8 +36,9 @@ export function ChatButton({
     accessibilityLabel: `Chat with ${otherMember.displayName}`,
     onPress: handlePress,
   } as const;
-  if (variant === 'icon')
+  if (variant === 'icon') {
     return <IconButton {...buttonProps} variant="muted" isDisabled={isLoading} />;
+  }
   return (
     <LabelButton
       {...buttonProps}

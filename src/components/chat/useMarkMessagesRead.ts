@@ -17,7 +17,8 @@ export function useMarkMessagesRead(conversationId: string, messages: Message[] 
     .reduce((maximum, message) => Math.max(maximum, message.sequenceNumber), 0);
 
   useEffect(() => {
-    if (canReport && sequenceNumber > 0)
+    if (canReport && sequenceNumber > 0) {
       void markMessagesRead({ conversationId, body: { sequenceNumber } });
+    }
   }, [canReport, conversationId, sequenceNumber, markMessagesRead]);
 }

@@ -44,20 +44,22 @@ function PriceLabel({
 function MainAction({ yogaClass }: { yogaClass: ClassDetail }): ReactElement {
   const navigation = useMainNavigation();
   const params = { classId: yogaClass.id };
-  if (yogaClass.status === 'draft')
+  if (yogaClass.status === 'draft') {
     return (
       <LabelButton
         label="Continue editing"
         onPress={() => navigation.navigate('EditClass', params)}
       />
     );
-  if (yogaClass.bookingRefusal === 'own_class')
+  }
+  if (yogaClass.bookingRefusal === 'own_class') {
     return (
       <LabelButton
         label="Enrollments"
         onPress={() => navigation.navigate('Enrollments', params, { pop: true })}
       />
     );
+  }
   const { myBooking } = yogaClass;
   if (myBooking) return <FinishPaymentButton bookingId={myBooking.id} />;
   return <BookButton yogaClass={yogaClass} />;

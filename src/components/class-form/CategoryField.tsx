@@ -20,8 +20,9 @@ export function CategoryField(): ReactElement {
 
   const categories: { id: string; name: string }[] =
     categoriesQuery.data?.items.slice(0, MAX_CHIP_COUNT) ?? [];
-  if (selectedCategory && !categories.some(({ id }) => id === selectedCategory.id))
+  if (selectedCategory && !categories.some(({ id }) => id === selectedCategory.id)) {
     categories.push(selectedCategory);
+  }
 
   async function addCategory(name: string): Promise<SheetResult> {
     const result = await createCategory({ body: { name } });

@@ -53,9 +53,11 @@ export function ClassForm({ initialValues, savedClass }: ClassFormProps): ReactE
     form,
     savedClass?.id,
     ({ id, status, seriesId }) => {
-      if (status === 'draft') returnToHub('draft', 'Draft saved');
-      else if (isDraft) returnToHub('published', seriesId ? 'Series published' : 'Class published');
-      else {
+      if (status === 'draft') {
+        returnToHub('draft', 'Draft saved');
+      } else if (isDraft) {
+        returnToHub('published', seriesId ? 'Series published' : 'Class published');
+      } else {
         navigation.popTo('Enrollments', { classId: id });
         showToast('success', 'Class updated');
       }

@@ -16,8 +16,9 @@ export function FormatFields(): ReactElement {
 
   function selectFormat(value: ClassFormValues['format']): void {
     format.onChange(value);
-    if (value === 'online')
+    if (value === 'online') {
       paymentMethods.onChange(paymentMethods.value.filter((method) => method !== 'cash'));
+    }
   }
 
   return (

@@ -50,8 +50,9 @@ export function useClassSubmission(
     const fields = convertToClassFields(values);
     const fieldsJson = JSON.stringify(fields);
     // After a lost response the draft can be a series' first class, which saving again would move.
-    if (action === 'publish' && savedDraft?.fieldsJson === fieldsJson)
+    if (action === 'publish' && savedDraft?.fieldsJson === fieldsJson) {
       return { data: savedDraft.data };
+    }
     const updateClasses = action === 'saveFollowing' ? updateFollowingClasses : updateClass;
     const result = await (classId
       ? updateClasses({ classId, classChanges: fields })

@@ -26,7 +26,9 @@ export function showServerErrors<Values extends FieldValues>(
     form.setError(name, { message }, { shouldFocus: !hasFieldError });
     hasFieldError = true;
   }
-  if (dateText)
+  if (dateText) {
     showToast('danger', 'No classes were changed', `The class on ${dateText} blocks this edit.`);
-  else if (!hasFieldError) showErrorToast('We couldn’t save this', error);
+  } else if (!hasFieldError) {
+    showErrorToast('We couldn’t save this', error);
+  }
 }

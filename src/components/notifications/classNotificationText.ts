@@ -18,8 +18,9 @@ export function describeClassNotification(
 ): string {
   if (type === 'class_published') return describePublication(yogaClass, details.classCount);
   const datedTitle = formatDatedTitle(yogaClass);
-  if (details.offerExpiresAt)
+  if (details.offerExpiresAt) {
     return `Book ${datedTitle} by ${formatInstant(details.offerExpiresAt, 'time')} to take it.`;
+  }
   switch (details.waitlistChange) {
     case 'offer_expired':
       return `The time to book ${datedTitle} ran out, so you’re off its waitlist.`;

@@ -104,8 +104,9 @@ function formatLaterClasses({ classCount = 1 }: Notification['details']): string
 function describeClassCancellation(notification: BookingNotification): string {
   const { class: yogaClass, booking, details } = notification;
   const laterClasses = formatLaterClasses(details);
-  if (!laterClasses)
+  if (!laterClasses) {
     return `${yogaClass.title}${formatReason(booking)}. ${describeRefund(notification)}`.trim();
+  }
   return `${formatDatedTitle(yogaClass)} and ${laterClasses}${formatReason(booking)}. Anything you paid is refunded in full.`;
 }
 

@@ -16,8 +16,9 @@ export function useCheckout(): Checkout {
     const { data, error } = await requestCheckout({ bookingId, body: { paymentMethod } });
     if (data?.url) openUrl(data.url);
     // `payment_failed` cancels the booking, and its screen shows that.
-    if (error && error.code !== 'payment_failed')
+    if (error && error.code !== 'payment_failed') {
       showErrorToast('We couldn’t open the checkout', error);
+    }
   }
 
   return { openCheckout, isOpening: isLoading };

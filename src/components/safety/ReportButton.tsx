@@ -24,7 +24,8 @@ export function ReportButton({
     icon: 'flag-outline',
     onPress: () => navigation.navigate('Report', subject),
   } as const;
-  if (variant === 'icon')
+  if (variant === 'icon') {
     return <IconButton {...buttonProps} accessibilityLabel={label} variant="subtle" />;
+  }
   return <LabelButton {...buttonProps} label={label} variant="text" size="compact" />;
 }

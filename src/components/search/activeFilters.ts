@@ -48,8 +48,9 @@ export function listActiveFilters(
   if (filters.following) activeFilters.push(createActiveFilter('following', 'Following'));
   if (format) activeFilters.push(createActiveFilter('format', APPEARANCE_BY_FORMAT[format].label));
   if (level) activeFilters.push(createActiveFilter('level', LABEL_BY_LEVEL[level]));
-  if (!dateOptions.some(({ value }) => isSameDateRange(value, dates)))
+  if (!dateOptions.some(({ value }) => isSameDateRange(value, dates))) {
     activeFilters.push(createActiveFilter('dates', formatDateRange(dates)));
+  }
   if (price) activeFilters.push(createActiveFilter('price', formatPriceRange(price)));
   if (radiusKm) activeFilters.push(createActiveFilter('radiusKm', formatDistance(radiusKm)));
   return activeFilters;

@@ -57,8 +57,9 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   } catch (cause) {
     const error = convertToApiError(cause);
     // A late response to an earlier session must not end the current one.
-    if (error.code === 'unauthenticated' && token && token === getToken())
+    if (error.code === 'unauthenticated' && token && token === getToken()) {
       dispatch(sessionExpired());
+    }
     return { error };
   }
 };

@@ -23,8 +23,9 @@ startListening({
 startListening({
   matcher: api.endpoints.getClass.matchRejected,
   async effect({ payload: error, meta }, { dispatch }) {
-    if (error?.code === 'not_found')
+    if (error?.code === 'not_found') {
       await dispatch(removeCalendarEvent(meta.arg.originalArgs.classId));
+    }
   },
 });
 

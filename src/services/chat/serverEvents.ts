@@ -26,8 +26,9 @@ export function subscribeToServerEvents(store: AppStore, socket: ChatSocket): vo
   });
   socket.on('message:read', (receipt) => {
     void applyReadReceipt(dispatch, receipt);
-    if (isCurrentUser(receipt.readerId))
+    if (isCurrentUser(receipt.readerId)) {
       dispatch(invalidateTags(['Conversations', 'Notifications']));
+    }
   });
   socket.on('notification:new', (notification) => {
     dispatch(notificationReceived(notification));

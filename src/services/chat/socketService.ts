@@ -39,8 +39,9 @@ function openConnection(store: AppStore, apiUrl: string, token: string): Connect
     else if (!socket.active) retryTimer = setTimeout(reconnectSocket, REFUSAL_RETRY_DELAY_MS);
   });
   socket.on('disconnect', (reason) => {
-    if (reason === 'io server disconnect')
+    if (reason === 'io server disconnect') {
       retryTimer = setTimeout(reconnectSocket, REFUSAL_RETRY_DELAY_MS);
+    }
   });
 
   return {
