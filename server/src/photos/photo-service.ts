@@ -10,6 +10,8 @@ import type { Photo } from './photo-schemas.js';
 const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 const MAX_OUTPUT_SIDE_PIXELS = 1280;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+/** Optimized Huffman tables need the whole image in memory. Without them the encoder streams. */
+const JPEG_OPTIONS = { optimizeCoding: false };
 const UPLOADS_PER_USER: RateLimit = {
   name: 'photo_uploads_per_user',
   maxCount: 60,
@@ -18,6 +20,8 @@ const UPLOADS_PER_USER: RateLimit = {
 
 /** Each concurrent encoding takes tens of megabytes, and one of the 4 threads that DNS lookups share. */
 const runSerially = pLimit(1);
+// No upload is decoded twice, so sharp's cache would only retain memory.
+sharp.cache(false);
 
 function throwInvalidPhoto(): never {
   throw new ApiError('photo_invalid', `photo does not decode as ${SUPPORTED_FORMATS.join(', ')}`);
@@ -42,7 +46,7 @@ async function encodeJpeg(inputBytes: Buffer): Promise<Buffer> {
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg()
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(throwInvalidPhoto);
 }
