@@ -10,8 +10,6 @@ import type { Photo } from './photo-schemas.js';
 const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 const MAX_OUTPUT_SIDE_PIXELS = 1280;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
-/** Optimized Huffman tables need the whole image in memory. Without them the encoder streams. */
-const JPEG_OPTIONS = { optimizeCoding: false };
 const UPLOADS_PER_USER: RateLimit = {
   name: 'photo_uploads_per_user',
   maxCount: 60,
@@ -46,7 +44,7 @@ async function encodeJpeg(inputBytes: Buffer): Promise<Buffer> {
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg(JPEG_OPTIONS)
+    .jpeg()
     .toBuffer()
     .catch(throwInvalidPhoto);
 }
