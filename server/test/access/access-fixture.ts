@@ -9,10 +9,10 @@ import {
   createTestDraft,
   ONLINE_CLASS_FIELDS,
 } from '../support/class-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createOnboardedTeacher,
   openTestCheckout,
-  runJobsAfter,
   submitProviderPage,
 } from '../support/payment-factories.js';
 import { createJpegBytes, uploadTestPhoto } from '../support/photo-factories.js';

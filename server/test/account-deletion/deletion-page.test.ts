@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { anonymousApi, server } from '../support/test-server.js';
-import { createTestStudent } from '../support/user-factories.js';
+import { anonymousApi } from '../support/test-server.js';
+import { createTestStudent, getLatestSignInCode } from '../support/user-factories.js';
 
 function submitForm(step: string, fields: object) {
   return anonymousApi.post(`/account-deletion/${step}`).type('form').send(fields);
@@ -8,7 +8,7 @@ function submitForm(step: string, fields: object) {
 
 async function confirmDeletion(email: string) {
   await submitForm('code', { email }).expect(200);
-  return submitForm('confirm', { email, code: server.sentEmails.at(-1).text.match(/\d{6}/)[0] });
+  return submitForm('confirm', { email, code: getLatestSignInCode() });
 }
 
 describe('the account deletion page', () => {

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { storeMessage } from '../../src/chat/message-service.js';
 import { updateUser } from '../../src/users/user-service.js';
@@ -11,13 +10,15 @@ import {
   fetchBooking,
 } from '../support/booking-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createPaidBooking,
   createPaidClass,
   openTestCheckout,
-  runJobsAfter,
   submitProviderPage,
 } from '../support/payment-factories.js';
+import { uploadTestPhoto } from '../support/photo-factories.js';
+import { cancelClass } from '../support/requests.js';
 import { advanceTime, anonymousApi, server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
@@ -80,10 +81,7 @@ async function createActiveUser() {
   await createTestBooking(user, await createTestClass(await createTestTeacher()));
   await sendTestMessage(user, student, MARKER);
 
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  const { body: photo } = await user.api.post('/photos').attach('photo', image, 'photo.jpg');
+  const photo = await uploadTestPhoto(user);
   await user.api
     .patch('/me')
     .send({
@@ -168,7 +166,7 @@ describe('DELETE /me', () => {
 
   it('erases the reason of a class that the teacher cancelled earlier', async () => {
     const { teacher, yogaClass } = await createBookedClass();
-    await teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: MARKER }).expect(200);
+    await cancelClass(teacher, yogaClass, MARKER).expect(200);
     // The queued cancellation email holds the reason until it is sent.
     await server.runDueJobs();
 

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { fetchClass } from '../support/class-factories.js';
-import { createPaidBooking, runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { createPaidBooking } from '../support/payment-factories.js';
+import { cancelClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 
 const WITHIN_CUTOFF = { startsAt: '2027-06-08T18:00:00Z' };
@@ -37,7 +39,7 @@ describe("deleting a student's account", () => {
     const { teacher, student, yogaClass } = await createPaidBooking('card', WITHIN_CUTOFF);
     await deleteAndSettle(student);
 
-    await teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: 'Storm' }).expect(200);
+    await cancelClass(teacher, yogaClass).expect(200);
     await server.runDueJobs();
 
     expect(await listPaymentStatuses()).toEqual(['refunded']);

@@ -8,6 +8,7 @@ import {
   fetchNotifications,
 } from '../support/booking-factories.js';
 import { createPendingBooking } from '../support/payment-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
 
@@ -70,7 +71,7 @@ describe('POST /classes/{classId}/announcements', () => {
     const fixture = await createPendingBooking('card');
     const student = await createTestStudent();
     const booking = await createTestBooking(student, fixture.yogaClass);
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
 
     expect((await postAnnouncement(fixture)).body).toEqual({ recipientCount: 0 });
   });

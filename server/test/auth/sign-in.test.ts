@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
+import { repeatConcurrently } from '../support/concurrency.js';
 import { advanceTime, anonymousApi, createApiClient, server } from '../support/test-server.js';
-import { createTestStudent } from '../support/user-factories.js';
+import { createTestStudent, getLatestSignInCode } from '../support/user-factories.js';
 
 const EMAIL = 'maya@example.com';
 
@@ -10,15 +11,11 @@ function requestCode({ email = EMAIL, ipAddress = '192.0.2.1' } = {}) {
 
 async function receiveCode(email = EMAIL) {
   await requestCode({ email }).expect(204);
-  return server.sentEmails.at(-1).text.match(/\d{6}/)[0];
+  return getLatestSignInCode();
 }
 
 function verifyCode(code: string, email = EMAIL) {
   return anonymousApi.post('/auth/verify').send({ email, code });
-}
-
-function repeatConcurrently(count: number, sendRequest) {
-  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
 }
 
 describe('POST /auth/code', () => {

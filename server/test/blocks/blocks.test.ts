@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestChat, openConversation } from '../chat/chat-factories.js';
 import { createBookedClass, fetchBooking } from '../support/booking-factories.js';
 import { createTestClass, fetchClass } from '../support/class-factories.js';
+import { postBooking } from '../support/requests.js';
 import { advanceTime } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 import {
@@ -58,7 +59,7 @@ describe.each([
     const yogaClass = await createTestClass(teacher);
     await createBlock({ student, teacher });
 
-    const response = await student.api.post(`/classes/${yogaClass.id}/bookings`);
+    const response = await postBooking(student, yogaClass);
 
     expect([response.status, response.body.code]).toEqual([403, 'blocked']);
     expect(await fetchClass(student, yogaClass)).toMatchObject({
@@ -97,14 +98,20 @@ describe.each([
     expect((await postWaitlistEntry(student, yogaClass)).body.code).toBe('blocked');
   });
 
-  it('ends following, and refuses to start it again', async () => {
+  it('deletes an existing follow', async () => {
     const [teacher, student] = await Promise.all([createTestTeacher(), createTestStudent()]);
     await student.api.put(`/teachers/${teacher.id}/follow`).expect(204);
 
     await createBlock({ student, teacher });
 
-    expect((await student.api.put(`/teachers/${teacher.id}/follow`)).body.code).toBe('blocked');
     expect((await student.api.get(`/teachers/${teacher.id}`)).body.isFollowed).toBe(false);
+  });
+
+  it('refuses a new follow', async () => {
+    const [teacher, student] = await Promise.all([createTestTeacher(), createTestStudent()]);
+    await createBlock({ student, teacher });
+
+    expect((await student.api.put(`/teachers/${teacher.id}/follow`)).body.code).toBe('blocked');
   });
 
   it('keeps an existing booking', async () => {

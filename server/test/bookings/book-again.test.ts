@@ -5,6 +5,7 @@ import {
   createTestBooking,
   fetchBooking,
 } from '../support/booking-factories.js';
+import { cancelBooking, cancelClass } from '../support/requests.js';
 import { createTestStudent } from '../support/user-factories.js';
 
 const AFTER_FIRST_CLASS = '2027-06-13T00:00:00Z';
@@ -14,7 +15,7 @@ describe('a past booking', () => {
     const { teacher, classes } = await createTestSeries();
     const student = await createTestStudent();
     const booking = await createTestBooking(student, classes[0]);
-    await teacher.api.post(`/classes/${classes[1].id}/cancel`).send({ reason: 'Holiday' });
+    await cancelClass(teacher, classes[1]);
     vi.setSystemTime(AFTER_FIRST_CLASS);
 
     expect((await fetchBooking(student, booking)).nextClassId).toBe(classes[2].id);
@@ -33,7 +34,7 @@ describe('a past booking', () => {
   it('has its own class as nextClassId when it was cancelled before the start', async () => {
     const { student, yogaClass, booking } = await createBookedClass();
 
-    const response = await student.api.post(`/bookings/${booking.id}/cancel`);
+    const response = await cancelBooking(student, booking);
 
     expect(response.body.nextClassId).toBe(yogaClass.id);
   });

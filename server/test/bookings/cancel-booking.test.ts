@@ -6,19 +6,19 @@ import {
   fetchNotifications,
 } from '../support/booking-factories.js';
 import { fetchClass } from '../support/class-factories.js';
+import { repeatConcurrently } from '../support/concurrency.js';
+import { cancelBooking, markCashReceived } from '../support/requests.js';
 import { createTestStudent } from '../support/user-factories.js';
 
 const CANCELLATION_DEADLINE = '2027-06-11T19:00:00.000Z';
 const AFTER_DEADLINE = '2027-06-11T19:00:00.001Z';
-
-const postCancellation = (user, booking) => user.api.post(`/bookings/${booking.id}/cancel`);
 
 describe('POST /bookings/{bookingId}/cancel', () => {
   it('cancels exactly 12 hours before the start and releases the seat', async () => {
     const { student, booking } = await createBookedClass();
     vi.setSystemTime(CANCELLATION_DEADLINE);
 
-    expect((await postCancellation(student, booking)).body).toMatchObject({
+    expect((await cancelBooking(student, booking)).body).toMatchObject({
       status: 'cancelled',
       paymentStatus: 'unpaid',
       cancellationCause: 'student',
@@ -30,7 +30,7 @@ describe('POST /bookings/{bookingId}/cancel', () => {
     const { student, booking } = await createBookedClass();
     vi.setSystemTime(AFTER_DEADLINE);
 
-    const response = await postCancellation(student, booking);
+    const response = await cancelBooking(student, booking);
 
     expect(response.body.code).toBe('cancellation_deadline_passed');
   });
@@ -39,9 +39,7 @@ describe('POST /bookings/{bookingId}/cancel', () => {
     const { student, yogaClass, booking } = await createBookedClass();
     await createTestBooking(await createTestStudent(), yogaClass);
 
-    await Promise.all(
-      Array.from({ length: 10 }, () => postCancellation(student, booking).expect(200)),
-    );
+    await repeatConcurrently(10, () => cancelBooking(student, booking).expect(200));
 
     expect((await fetchClass(student, yogaClass)).enrolledCount).toBe(1);
   });
@@ -49,7 +47,7 @@ describe('POST /bookings/{bookingId}/cancel', () => {
   it('notifies the teacher', async () => {
     const { teacher, student, booking } = await createBookedClass();
 
-    await postCancellation(student, booking);
+    await cancelBooking(student, booking);
 
     expect(await fetchNotifications(teacher, 'booking_cancelled')).toHaveLength(1);
   });
@@ -57,23 +55,31 @@ describe('POST /bookings/{bookingId}/cancel', () => {
   it('starts no refund for a free booking', async () => {
     const { student, booking } = await createBookedClass({ priceMinor: 0 });
 
-    expect((await postCancellation(student, booking)).body.paymentStatus).toBe('paid');
+    expect((await cancelBooking(student, booking)).body.paymentStatus).toBe('paid');
   });
 
   it('requires a manual refund of cash that was received', async () => {
     const { teacher, student, booking } = await createBookedClass();
-    await teacher.api.post(`/bookings/${booking.id}/cash-received`);
+    await markCashReceived(teacher, booking);
 
-    const { body } = await postCancellation(student, booking);
+    const { body } = await cancelBooking(student, booking);
 
     expect(body).toMatchObject({ paymentStatus: 'manual_refund_required', refundDueMinor: 1800 });
+  });
+
+  it('notifies the teacher of a manual refund', async () => {
+    const { teacher, student, booking } = await createBookedClass();
+    await markCashReceived(teacher, booking);
+
+    await cancelBooking(student, booking);
+
     expect(await fetchNotifications(teacher, 'refund_required')).toHaveLength(1);
   });
 
   it("returns 404 for another student's booking", async () => {
     const { booking } = await createBookedClass();
 
-    expect((await postCancellation(await createTestStudent(), booking)).status).toBe(404);
+    expect((await cancelBooking(await createTestStudent(), booking)).status).toBe(404);
   });
 });
 

@@ -5,12 +5,14 @@ import {
   fetchNotifications,
 } from '../support/booking-factories.js';
 import { createTestClass, createTestDraft, fetchClass } from '../support/class-factories.js';
+import { repeatConcurrently, waitForBlockedStatement } from '../support/concurrency.js';
+import { cancelBooking, postBooking } from '../support/requests.js';
 import { server } from '../support/test-server.js';
-import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
-
-function postBooking(student, yogaClass, input = { paymentMethod: 'cash' }) {
-  return student.api.post(`/classes/${yogaClass.id}/bookings`).send(input);
-}
+import {
+  createTestStudent,
+  createTestStudents,
+  createTestTeacher,
+} from '../support/user-factories.js';
 
 async function readSeatCounts(yogaClass) {
   const { rows } = await server.pool.query(
@@ -20,13 +22,6 @@ async function readSeatCounts(yogaClass) {
     [yogaClass.id],
   );
   return rows[0];
-}
-
-async function hasLockWaiter() {
-  const { rowCount } = await server.pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount > 0;
 }
 
 describe('POST /classes/{classId}/bookings', () => {
@@ -118,7 +113,7 @@ describe('POST /classes/{classId}/bookings', () => {
 
   it('accepts a new booking after the student cancelled', async () => {
     const { student, yogaClass, booking } = await createBookedClass({ capacity: 1 });
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
 
     const newBooking = await createTestBooking(student, yogaClass);
 
@@ -129,7 +124,7 @@ describe('POST /classes/{classId}/bookings', () => {
 describe('concurrent bookings', () => {
   it('gives 10 seats to 10 of 200 students and class_full to the others', async () => {
     const yogaClass = await createTestClass(await createTestTeacher(), { capacity: 10 });
-    const students = await Promise.all(Array.from({ length: 200 }, () => createTestStudent()));
+    const students = await createTestStudents(200);
 
     const responses = await Promise.all(students.map((student) => postBooking(student, yogaClass)));
 
@@ -141,9 +136,7 @@ describe('concurrent bookings', () => {
     const yogaClass = await createTestClass(await createTestTeacher());
     const student = await createTestStudent();
 
-    const responses = await Promise.all(
-      Array.from({ length: 10 }, () => postBooking(student, yogaClass)),
-    );
+    const responses = await repeatConcurrently(10, () => postBooking(student, yogaClass));
 
     expect(await readSeatCounts(yogaClass)).toEqual({ enrolledCount: 1, bookingRowCount: 1 });
     expect(responses.filter(({ body }) => body.code === 'already_booked')).toHaveLength(9);
@@ -157,7 +150,7 @@ describe('concurrent bookings', () => {
 
     const [response] = await Promise.all([
       postBooking(student, yogaClass, { paymentMethod: 'cash', expectedPriceMinor: 1800 }),
-      vi.waitUntil(hasLockWaiter, { timeout: 30_000 }).then(() => editor.query('COMMIT')),
+      waitForBlockedStatement().then(() => editor.query('COMMIT')),
     ]).finally(() => editor.release());
 
     expect(response.body.code).toBe('price_changed');

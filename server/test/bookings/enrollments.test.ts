@@ -6,6 +6,7 @@ import {
   fetchNotifications,
 } from '../support/booking-factories.js';
 import { createTestClass } from '../support/class-factories.js';
+import { cancelBooking, markCashReceived, recordAttendance } from '../support/requests.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
 const ATTENDANCE_OPENING_TIME = '2027-06-12T06:30:00Z';
@@ -21,9 +22,9 @@ async function createClassWithEachState() {
     { displayName: 'Refund due', isPaid: true, isCancelled: true },
   ]) {
     const student = await createTestStudent({ displayName });
-    const { id } = await createTestBooking(student, yogaClass);
-    if (isPaid) await teacher.api.post(`/bookings/${id}/cash-received`);
-    if (isCancelled) await student.api.post(`/bookings/${id}/cancel`);
+    const booking = await createTestBooking(student, yogaClass);
+    if (isPaid) await markCashReceived(teacher, booking);
+    if (isCancelled) await cancelBooking(student, booking);
   }
   const fetchPage = async (query = {}) =>
     (await teacher.api.get(`/classes/${yogaClass.id}/bookings`).query(query)).body;
@@ -31,9 +32,6 @@ async function createClassWithEachState() {
 }
 
 const listNames = (page) => page.items.map(({ student }) => student.displayName);
-
-const putAttendance = (teacher, booking, status) =>
-  teacher.api.put(`/bookings/${booking.id}/attendance`).send({ status });
 
 describe('GET /classes/{classId}/bookings', () => {
   it('lists refunds due, then unpaid, then paid bookings, without plain cancellations', async () => {
@@ -84,25 +82,32 @@ describe("the teacher's actions on a booking", () => {
   it('shows the student that cash was received', async () => {
     const { teacher, student, booking } = await createBookedClass();
 
-    await teacher.api.post(`/bookings/${booking.id}/cash-received`);
+    await markCashReceived(teacher, booking);
 
     expect((await fetchBooking(student, booking)).paymentStatus).toBe('paid');
+  });
+
+  it('notifies the student that cash was received', async () => {
+    const { teacher, student, booking } = await createBookedClass();
+
+    await markCashReceived(teacher, booking);
+
     expect(await fetchNotifications(student, 'payment_received')).toHaveLength(1);
   });
 
   it('returns booking_state_conflict for cash of a cancelled booking', async () => {
     const { teacher, student, booking } = await createBookedClass();
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
 
-    const response = await teacher.api.post(`/bookings/${booking.id}/cash-received`);
+    const response = await markCashReceived(teacher, booking);
 
     expect(response.body.code).toBe('booking_state_conflict');
   });
 
   it('marks a manual refund as returned', async () => {
     const { teacher, student, booking } = await createBookedClass();
-    await teacher.api.post(`/bookings/${booking.id}/cash-received`);
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await markCashReceived(teacher, booking);
+    await cancelBooking(student, booking);
 
     await teacher.api.post(`/bookings/${booking.id}/refund-returned`);
 
@@ -113,7 +118,7 @@ describe("the teacher's actions on a booking", () => {
     });
   });
 
-  it('removes a student after the cutoff and tells them the reason', async () => {
+  it("cancels a removed student's booking with the reason, after the cutoff too", async () => {
     const { teacher, student, booking } = await createBookedClass();
     vi.setSystemTime(ATTENDANCE_OPENING_TIME);
 
@@ -124,6 +129,13 @@ describe("the teacher's actions on a booking", () => {
       cancelReason: 'Knee injury',
       class: { enrolledCount: 0 },
     });
+  });
+
+  it('notifies a removed student', async () => {
+    const { teacher, student, booking } = await createBookedClass();
+
+    await teacher.api.post(`/bookings/${booking.id}/remove`).send({ reason: 'Knee injury' });
+
     expect(await fetchNotifications(student, 'booking_cancelled')).toHaveLength(1);
   });
 
@@ -131,7 +143,7 @@ describe("the teacher's actions on a booking", () => {
     const { teacher, booking } = await createBookedClass();
     vi.setSystemTime('2027-06-12T06:29:59Z');
 
-    const response = await putAttendance(teacher, booking, 'attended');
+    const response = await recordAttendance(teacher, booking, 'attended');
 
     expect(response.body.code).toBe('attendance_not_open');
   });
@@ -139,9 +151,9 @@ describe("the teacher's actions on a booking", () => {
   it.each(['attended', 'confirmed'])('changes no_show to %s', async (status) => {
     const { teacher, booking } = await createBookedClass();
     vi.setSystemTime(ATTENDANCE_OPENING_TIME);
-    await putAttendance(teacher, booking, 'no_show').expect(200);
+    await recordAttendance(teacher, booking, 'no_show').expect(200);
 
-    const response = await putAttendance(teacher, booking, status);
+    const response = await recordAttendance(teacher, booking, status);
 
     expect(response.body).toMatchObject({ status, paymentStatus: 'pay_at_class' });
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createBookedClass, createTestBooking } from '../support/booking-factories.js';
 import { createTestClass } from '../support/class-factories.js';
+import { recordAttendance } from '../support/requests.js';
 import { createTestTeacher } from '../support/user-factories.js';
 
 async function fetchIsFirstTime(teacher, yogaClass) {
@@ -32,7 +33,7 @@ describe('isFirstTime of an enrollment', () => {
   it('ignores an earlier no_show', async () => {
     const { teacher, student, yogaClass, booking } = await createBookedClass();
     vi.setSystemTime(yogaClass.startsAt);
-    await teacher.api.put(`/bookings/${booking.id}/attendance`).send({ status: 'no_show' });
+    await recordAttendance(teacher, booking, 'no_show');
 
     expect(await fetchIsFirstTime(teacher, await bookLaterClass(teacher, student))).toBe(true);
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createBookedClass, createTestBooking } from '../support/booking-factories.js';
 import { createTestClass } from '../support/class-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
 async function createStudentWithBookings() {
@@ -38,7 +39,7 @@ describe('GET /me/bookings', () => {
   it('moves a cancelled booking of a future class to past', async () => {
     const { student, booking } = await createBookedClass({ title: 'Cancelled' });
 
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
 
     expect(await listClassTitles(student, 'upcoming')).toEqual([]);
     expect(await listClassTitles(student, 'past')).toEqual(['Cancelled']);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listNotifications } from '../notifications/notification-factories.js';
+import { fetchNotifications } from '../support/booking-factories.js';
 import { advanceTime, server } from '../support/test-server.js';
 import { createTestChat } from './chat-factories.js';
 
@@ -10,7 +10,7 @@ describe('message notifications', () => {
     await teacher.sendMessage('Of course!');
     await teacher.sendMessage('Look for the teal flag.');
 
-    expect(await listNotifications(student)).toMatchObject([
+    expect(await fetchNotifications(student)).toMatchObject([
       {
         type: 'message',
         refId: conversationId,
@@ -61,7 +61,7 @@ describe('message notifications', () => {
 
     await student.markRead(1);
 
-    expect(await listNotifications(student)).toMatchObject([{ read: true }]);
+    expect(await fetchNotifications(student)).toMatchObject([{ read: true }]);
   });
 
   it('keeps the entry unread while a later message is unread', async () => {
@@ -71,7 +71,7 @@ describe('message notifications', () => {
 
     await student.markRead(1);
 
-    expect(await listNotifications(student)).toMatchObject([{ read: false }]);
+    expect(await fetchNotifications(student)).toMatchObject([{ read: false }]);
   });
 
   it('reuses a read entry for the next message', async () => {
@@ -81,7 +81,7 @@ describe('message notifications', () => {
 
     await teacher.sendMessage('Second');
 
-    expect(await listNotifications(student)).toMatchObject([
+    expect(await fetchNotifications(student)).toMatchObject([
       { read: false, message: { body: 'Second' } },
     ]);
   });

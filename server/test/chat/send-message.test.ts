@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { connectSocket, recordEvents, waitForEvent } from '../realtime/test-sockets.js';
-import { advanceTime, server } from '../support/test-server.js';
+import { advanceTime } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
 import { createTestChat, emitMessage } from './chat-factories.js';
 
@@ -130,10 +130,9 @@ describe('message:send refusals', () => {
 
   it("acknowledges forbidden when the recipient's account is deleted", async () => {
     const { student, teacher } = await createTestChat();
-    await server.pool.query('UPDATE users SET email = NULL, deleted_at = $2 WHERE id = $1', [
-      teacher.id,
-      new Date(),
-    ]);
+    // Deletion removes a conversation that has no remaining message.
+    await student.sendMessage('Before');
+    await teacher.api.delete('/me').expect(204);
 
     expect(await student.sendMessage('Hello')).toMatchObject({ code: 'forbidden' });
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createBookedClass } from '../support/booking-factories.js';
 import { createTestClass, fetchClass, ONLINE_CLASS_FIELDS } from '../support/class-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
 const { meetingUrl } = ONLINE_CLASS_FIELDS;
@@ -75,7 +76,7 @@ describe('meetingUrl', () => {
   it('does not go to a student who cancelled', async () => {
     const { student, yogaClass, booking } = await createBookedClass(ONLINE_CLASS_FIELDS);
 
-    const response = await student.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+    const response = await cancelBooking(student, booking).expect(200);
 
     expect(response.text).not.toContain(meetingUrl);
     expect((await fetchClass(student, yogaClass)).meetingUrl).toBeNull();

@@ -5,19 +5,16 @@ import {
   fetchNotifications,
 } from '../support/booking-factories.js';
 import { createTestClass, ONLINE_CLASS_FIELDS } from '../support/class-factories.js';
+import { cancelBooking, cancelClass, patchClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
-
-async function patchClass(user, yogaClass, changes) {
-  return (await user.api.patch(`/classes/${yogaClass.id}`).send(changes)).body;
-}
 
 describe('PATCH /classes/{classId} on a published class', () => {
   it('changes the price and raises revision while no booking exists', async () => {
     const teacher = await createTestTeacher();
     const yogaClass = await createTestClass(teacher, { priceMinor: 1800 });
 
-    const updatedClass = await patchClass(teacher, yogaClass, { priceMinor: 1999 });
+    const { body: updatedClass } = await patchClass(teacher, yogaClass, { priceMinor: 1999 });
 
     expect(updatedClass).toMatchObject({ priceMinor: 1999, revision: 1, isPriceLocked: false });
   });
@@ -32,22 +29,24 @@ describe('PATCH /classes/{classId} on a published class', () => {
   ])('returns the field error %j when the class is booked', async (expectedErrors, changes) => {
     const { teacher, yogaClass } = await createBookedClass();
 
-    expect((await patchClass(teacher, yogaClass, changes)).fieldErrors).toEqual(expectedErrors);
+    expect((await patchClass(teacher, yogaClass, changes)).body.fieldErrors).toEqual(
+      expectedErrors,
+    );
   });
 
   it('accepts the unchanged price of a booked class', async () => {
     const { teacher, yogaClass } = await createBookedClass();
 
-    const updatedClass = await patchClass(teacher, yogaClass, { priceMinor: 1800 });
+    const { body: updatedClass } = await patchClass(teacher, yogaClass, { priceMinor: 1800 });
 
     expect(updatedClass).toMatchObject({ priceMinor: 1800, isPriceLocked: true });
   });
 
   it('keeps the price locked after the only booking is cancelled', async () => {
     const { teacher, student, yogaClass, booking } = await createBookedClass();
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
 
-    const { fieldErrors } = await patchClass(teacher, yogaClass, { priceMinor: 2000 });
+    const { fieldErrors } = (await patchClass(teacher, yogaClass, { priceMinor: 2000 })).body;
 
     expect(fieldErrors).toEqual({ priceMinor: 'price_locked' });
   });
@@ -59,7 +58,7 @@ describe('PATCH /classes/{classId} on a published class', () => {
     const { teacher, yogaClass } = await createBookedClass();
     await createTestBooking(await createTestStudent(), yogaClass);
 
-    expect(await patchClass(teacher, yogaClass, { capacity })).toMatchObject(expectedBody);
+    expect((await patchClass(teacher, yogaClass, { capacity })).body).toMatchObject(expectedBody);
   });
 
   it('moves a booked class whose cutoff has already passed', async () => {
@@ -67,20 +66,22 @@ describe('PATCH /classes/{classId} on a published class', () => {
     vi.setSystemTime('2027-06-12T05:00:00Z');
     const startsAt = '2027-06-12T07:30:00.000Z';
 
-    expect(await patchClass(teacher, yogaClass, { startsAt })).toMatchObject({ startsAt });
+    expect((await patchClass(teacher, yogaClass, { startsAt })).body).toMatchObject({ startsAt });
   });
 
   it('returns class_cancelled for a cancelled class', async () => {
     const { teacher, yogaClass } = await createBookedClass();
-    await teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: 'Storm warning' });
+    await cancelClass(teacher, yogaClass);
 
-    expect((await patchClass(teacher, yogaClass, { capacity: 5 })).code).toBe('class_cancelled');
+    expect((await patchClass(teacher, yogaClass, { capacity: 5 })).body.code).toBe(
+      'class_cancelled',
+    );
   });
 
   it('returns forbidden to another user', async () => {
     const { student, yogaClass } = await createBookedClass();
 
-    expect((await patchClass(student, yogaClass, { capacity: 5 })).code).toBe('forbidden');
+    expect((await patchClass(student, yogaClass, { capacity: 5 })).body.code).toBe('forbidden');
   });
 });
 
@@ -103,7 +104,10 @@ describe('the students of an edited class', () => {
   it('get no notification when the form is saved with only a new capacity', async () => {
     const { teacher, student, yogaClass } = await createBookedClass();
 
-    const updatedClass = await patchClass(teacher, yogaClass, { ...yogaClass, capacity: 20 });
+    const { body: updatedClass } = await patchClass(teacher, yogaClass, {
+      ...yogaClass,
+      capacity: 20,
+    });
 
     expect(updatedClass.capacity).toBe(20);
     expect(await fetchNotifications(student, 'class_changed')).toEqual([]);

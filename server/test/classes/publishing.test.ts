@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createTestClass, createTestDraft, fetchClass } from '../support/class-factories.js';
+import { patchClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestTeacher } from '../support/user-factories.js';
 
@@ -80,7 +81,7 @@ describe('the completion job', () => {
   it('follows an edit that moves the end earlier', async () => {
     const teacher = await createTestTeacher();
     const yogaClass = await createTestClass(teacher);
-    await teacher.api.patch(`/classes/${yogaClass.id}`).send({ durationMin: 30 });
+    await patchClass(teacher, yogaClass, { durationMin: 30 });
 
     vi.setSystemTime('2027-06-12T07:30:00Z');
     await server.runDueJobs();

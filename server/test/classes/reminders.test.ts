@@ -5,15 +5,10 @@ import {
   createTestBooking,
   fetchNotifications,
 } from '../support/booking-factories.js';
+import { runJobsAt } from '../support/jobs.js';
+import { cancelBooking, patchClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
-
-async function runJobsAt(...times) {
-  for (const time of times) {
-    vi.setSystemTime(time);
-    await server.runDueJobs();
-  }
-}
 
 describe('reminders', () => {
   it('follow a class from Wednesday 18:00 to Friday 09:00, for remaining students only', async () => {
@@ -22,10 +17,10 @@ describe('reminders', () => {
       startsAt: '2027-06-16T18:00:00Z',
     });
     const cancellingStudent = await createTestStudent();
-    const { id } = await createTestBooking(cancellingStudent, yogaClass);
+    const booking = await createTestBooking(cancellingStudent, yogaClass);
 
-    await teacher.api.patch(`/classes/${yogaClass.id}`).send({ startsAt: '2027-06-18T09:00:00Z' });
-    await cancellingStudent.api.post(`/bookings/${id}/cancel`);
+    await patchClass(teacher, yogaClass, { startsAt: '2027-06-18T09:00:00Z' });
+    await cancelBooking(cancellingStudent, booking);
     await runJobsAt('2027-06-15T18:00:00Z', '2027-06-16T17:00:00Z');
     await runJobsAt('2027-06-17T09:00:00Z', '2027-06-18T08:00:00Z');
 
@@ -40,7 +35,7 @@ describe('reminders', () => {
     const { teacher, student, yogaClass } = await createBookedClass();
     vi.setSystemTime('2027-06-11T06:00:00Z');
 
-    await teacher.api.patch(`/classes/${yogaClass.id}`).send({ startsAt: '2027-06-11T20:00:00Z' });
+    await patchClass(teacher, yogaClass, { startsAt: '2027-06-11T20:00:00Z' });
     await runJobsAt('2027-06-11T07:00:00Z');
 
     expect(await fetchNotifications(student, 'reminder')).toEqual([]);

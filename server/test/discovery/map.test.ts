@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { refreshMapClusters } from '../../src/discovery/map-service.js';
+import { repeatConcurrently } from '../support/concurrency.js';
 import { insertClassRow } from '../support/row-factories.js';
 import { server } from '../support/test-server.js';
 import { createTestTeacher } from '../support/user-factories.js';
@@ -104,7 +105,7 @@ describe('GET /map/markers', () => {
 
 describe('GET /map/markers with 510 classes in stored clusters and one published since', () => {
   beforeEach(async () => {
-    await Promise.all(Array.from({ length: 510 }, () => insertClassRow(teacher, VENUE)));
+    await repeatConcurrently(510, () => insertClassRow(teacher, VENUE));
     await refreshMapClusters(server.pool);
     await insertClassRow(teacher, { ...NEARBY_VENUE, startsAt: '2027-07-01T07:00:00Z' });
   });

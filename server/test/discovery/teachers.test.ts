@@ -1,22 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { insertClassRow } from '../support/row-factories.js';
-import { server } from '../support/test-server.js';
-import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
+import { insertBookingRow, insertClassRow } from '../support/row-factories.js';
+import { createTestStudent, createTestTeacher, getAsStudent } from '../support/user-factories.js';
 
 const COMPLETED_CLASS_FIELDS = { status: 'completed', startsAt: '2027-06-01T07:00:00Z' };
-
-async function getAsStudent(path, query = {}) {
-  const student = await createTestStudent();
-  return student.api.get(path).query(query);
-}
-
-async function insertBookingRow(bookedClass, student, status) {
-  await server.pool.query(
-    `INSERT INTO bookings (class_id, student_id, status, payment_status, amount_minor, currency, created_at)
-     VALUES ($1, $2, $3, 'paid', 0, 'EUR', $4)`,
-    [bookedClass.id, student.id, status, new Date()],
-  );
-}
 
 describe('GET /teachers/{teacherId}', () => {
   it('returns the public fields only', async () => {
@@ -68,7 +54,7 @@ describe('GET /teachers/{teacherId}', () => {
     async (expectedCount, bookingStatus, classStatus) => {
       const teacher = await createTestTeacher();
       const bookedClass = await insertClassRow(teacher, { status: classStatus });
-      await insertBookingRow(bookedClass, await createTestStudent(), bookingStatus);
+      await insertBookingRow(bookedClass, await createTestStudent(), { status: bookingStatus });
 
       const response = await getAsStudent(`/teachers/${teacher.id}`);
 
@@ -80,11 +66,9 @@ describe('GET /teachers/{teacherId}', () => {
     const teacher = await createTestTeacher();
     const student = await createTestStudent();
     for (const status of ['confirmed', 'attended']) {
-      await insertBookingRow(
-        await insertClassRow(teacher, COMPLETED_CLASS_FIELDS),
-        student,
+      await insertBookingRow(await insertClassRow(teacher, COMPLETED_CLASS_FIELDS), student, {
         status,
-      );
+      });
     }
 
     expect((await getAsStudent(`/teachers/${teacher.id}`)).body.studentsServedCount).toBe(1);
@@ -105,7 +89,7 @@ describe('GET /teachers/{teacherId}', () => {
 
   it('returns 404 for a deleted teacher', async () => {
     const teacher = await createTestTeacher();
-    await server.pool.query('UPDATE users SET email = NULL, deleted_at = $1', [new Date()]);
+    await teacher.api.delete('/me').expect(204);
 
     expect((await getAsStudent(`/teachers/${teacher.id}`)).status).toBe(404);
   });

@@ -1,5 +1,6 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../src/database/queries.js';
+import { repeatConcurrently, waitForBlockedStatement } from '../support/concurrency.js';
 import { insertClassRow } from '../support/row-factories.js';
 import { server } from '../support/test-server.js';
 import { createTestTeacher } from '../support/user-factories.js';
@@ -7,15 +8,6 @@ import { createTestTeacher } from '../support/user-factories.js';
 async function searchTitles(user, searchText, query = {}) {
   const response = await user.api.get('/classes').query({ searchText, ...query });
   return response.body.items.map((item) => item.title);
-}
-
-async function waitUntilStatementIsBlocked() {
-  await vi.waitUntil(async () => {
-    const { rowCount } = await server.pool.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return rowCount;
-  }, 10_000);
 }
 
 describe('GET /classes?searchText', () => {
@@ -71,7 +63,7 @@ describe('GET /classes?searchText', () => {
 
   it('finds a class that starts after more classes than the first query scans', async () => {
     const teacher = await createTestTeacher();
-    await Promise.all(Array.from({ length: 410 }, () => insertClassRow(teacher)));
+    await repeatConcurrently(410, () => insertClassRow(teacher));
     await insertClassRow(teacher, { title: 'Kirtan', startsAt: '2027-09-01T07:00:00Z' });
 
     expect(await searchTitles(teacher, 'kirtan', { limit: 1 })).toEqual(['Kirtan']);
@@ -95,7 +87,7 @@ describe('GET /classes?searchText', () => {
     const { insertion } = await runInTransaction(server.pool, async (transaction) => {
       await transaction.query("UPDATE users SET normalized_display_name = 'almeida'");
       const insertion = insertClassRow(teacher);
-      await waitUntilStatementIsBlocked();
+      await waitForBlockedStatement();
       return { insertion };
     });
     await insertion;

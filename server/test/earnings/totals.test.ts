@@ -26,6 +26,22 @@ function postBookingAction(user, booking, action) {
   return user.api.post(`/bookings/${booking.id}/${action}`).expect(200);
 }
 
+async function createCashRefundDue() {
+  const { teacher, student, booking } = await createBookedClass();
+  await postBookingAction(teacher, booking, 'cash-received');
+  await postBookingAction(student, booking, 'cancel');
+  return { teacher, booking };
+}
+
+async function createPaypalRefundDue() {
+  const { teacher, student, booking } = await createPaidBooking('paypal', {
+    paypalEmail: 'no-refunds@example.com',
+  });
+  await postBookingAction(student, booking, 'cancel');
+  await server.runDueJobs();
+  return { teacher, booking };
+}
+
 describe('GET /me/earnings', () => {
   it('groups by month, currency and method', async () => {
     const { teacher, student, yogaClass } = await createPaidBooking('card');
@@ -125,28 +141,23 @@ describe('the totals of a refund', () => {
     });
   });
 
-  it('count received cash of a cancelled booking as a manual refund', async () => {
-    const { teacher, student, booking } = await createBookedClass();
-    await postBookingAction(teacher, booking, 'cash-received');
-    await postBookingAction(student, booking, 'cancel');
-    expect(await fetchNonZeroTotals(teacher)).toEqual(MANUAL_TOTALS);
+  describe.each([
+    ['received cash', createCashRefundDue],
+    ['a payment whose refund PayPal refuses', createPaypalRefundDue],
+  ])('of %s', (_description, createRefundDue) => {
+    it('count it as a manual refund that is due', async () => {
+      const { teacher } = await createRefundDue();
 
-    await postBookingAction(teacher, booking, 'refund-returned');
-
-    expect(await fetchNonZeroTotals(teacher)).toEqual(REFUNDED_TOTALS);
-  });
-
-  it('count a refund that PayPal refuses as a manual refund', async () => {
-    const { teacher, student, booking } = await createPaidBooking('paypal', {
-      paypalEmail: 'no-refunds@example.com',
+      expect(await fetchNonZeroTotals(teacher)).toEqual(MANUAL_TOTALS);
     });
-    await postBookingAction(student, booking, 'cancel');
-    await server.runDueJobs();
-    expect(await fetchNonZeroTotals(teacher)).toEqual(MANUAL_TOTALS);
 
-    await postBookingAction(teacher, booking, 'refund-returned');
+    it('count it as refunded once the teacher marks it as returned', async () => {
+      const { teacher, booking } = await createRefundDue();
 
-    expect(await fetchNonZeroTotals(teacher)).toEqual(REFUNDED_TOTALS);
+      await postBookingAction(teacher, booking, 'refund-returned');
+
+      expect(await fetchNonZeroTotals(teacher)).toEqual(REFUNDED_TOTALS);
+    });
   });
 
   it('count a payment that arrives after the cancellation as received and refunded', async () => {

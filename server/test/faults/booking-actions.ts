@@ -1,23 +1,19 @@
 import fc from 'fast-check';
-import { postCheckout, runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { postCheckout, submitWithoutRedirect } from '../support/payment-factories.js';
+import { cancelClass, patchClass, postBooking } from '../support/requests.js';
 import { server } from '../support/test-server.js';
-import {
-  deleteWaitlistEntry,
-  patchClass,
-  postBooking,
-  postWaitlistEntry,
-} from '../waitlist/waitlist-factories.js';
+import { deleteWaitlistEntry, postWaitlistEntry } from '../waitlist/waitlist-factories.js';
 
 export const STUDENT_COUNT = 5;
 
 async function openCheckout({ student, yogaClass, paymentMethod }) {
-  const response = await postBooking(student, yogaClass).send({ paymentMethod });
+  const response = await postBooking(student, yogaClass, { paymentMethod });
   return response.ok ? (await postCheckout(student, response.body)).body.url : null;
 }
 
-/** The payer's browser does not reach the return page. */
 async function payCheckout(url: string | null) {
-  if (url) await fetch(url, { method: 'POST', redirect: 'manual' });
+  if (url) await submitWithoutRedirect(url);
 }
 
 async function postToActiveBooking(caller, { student, yogaClass }, action: string) {
@@ -31,8 +27,7 @@ async function postToActiveBooking(caller, { student, yogaClass }, action: strin
 
 /** The server may refuse any of these; only the resulting state is checked. */
 export const ACTIONS = {
-  bookWithCash: ({ student, yogaClass }) =>
-    postBooking(student, yogaClass).send({ paymentMethod: 'cash' }),
+  bookWithCash: ({ student, yogaClass }) => postBooking(student, yogaClass),
   bookWithoutPaying: openCheckout,
   bookAndPay: async (values) => payCheckout(await openCheckout(values)),
   async payOpenCheckouts() {
@@ -50,8 +45,7 @@ export const ACTIONS = {
   expireBookingsAndOffers: () => runJobsAfter({ minutes: 15 }),
   deleteStudent: ({ student }) => student.api.delete('/me'),
   blockStudent: ({ teacher, student }) => teacher.api.put(`/users/${student.id}/block`),
-  cancelClass: ({ teacher, yogaClass }) =>
-    teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: 'Storm warning' }),
+  cancelClass: ({ teacher, yogaClass }) => cancelClass(teacher, yogaClass),
   deleteTeacher: ({ teacher }) => teacher.api.delete('/me'),
 };
 

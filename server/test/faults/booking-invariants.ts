@@ -24,7 +24,7 @@ export async function assertSeatInvariants() {
 }
 
 /** Read from the providers' records instead of the server's. */
-function listCaptures() {
+export function listCaptures() {
   const { stripe, paypal } = server.provider;
   const cardCaptures = stripe.sessions
     .filter(({ status }) => status === 'complete')

@@ -1,13 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
-import {
-  createOnboardedTeacher,
-  createPaidClass,
-  runJobsAfter,
-} from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { createOnboardedTeacher, createPaidClass } from '../support/payment-factories.js';
 import { TEST_START_TIME } from '../support/start-test-server.js';
 import { server } from '../support/test-server.js';
-import { createTestStudents } from '../waitlist/waitlist-factories.js';
+import { createTestStudents } from '../support/user-factories.js';
 import { ACTIONS, actionArbitrary, STUDENT_COUNT } from './booking-actions.js';
 import { assertMoneyInvariants, assertSeatInvariants } from './booking-invariants.js';
 

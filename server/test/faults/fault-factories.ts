@@ -1,11 +1,13 @@
 import { addHours } from 'date-fns';
 import { beforeEach, expect, vi } from 'vitest';
+import { repeatConcurrently } from '../support/concurrency.js';
 import {
   createOnboardedTeacher,
   createPaidClass,
   openTestCheckout,
   submitProviderPage,
 } from '../support/payment-factories.js';
+import { countRows } from '../support/row-factories.js';
 import { server } from '../support/test-server.js';
 
 const RECOVERY_TIMEOUT_MS = 40_000;
@@ -15,35 +17,21 @@ beforeEach(() => {
   vi.useRealTimers();
 });
 
-export function createMany<Item>(count: number, createItem: () => Promise<Item>) {
-  return Promise.all(Array.from({ length: count }, () => createItem()));
-}
-
 export async function createUpcomingClass(capacity: number) {
   const teacher = await createOnboardedTeacher();
   const yogaClass = await createPaidClass(teacher, {
     capacity,
     startsAt: addHours(new Date(), 72),
   });
-  const cancelClass = () =>
-    teacher.api
-      .post(`/classes/${yogaClass.id}/cancel`)
-      .send({ reason: 'Storm warning' })
-      .expect(200);
-  return { teacher, yogaClass, cancelClass };
+  return { teacher, yogaClass };
 }
 
 export async function createSoldOutClass(capacity: number, paymentMethod: string) {
   const fixture = await createUpcomingClass(capacity);
-  await createMany(capacity, async () =>
+  await repeatConcurrently(capacity, async () =>
     submitProviderPage((await openTestCheckout(fixture.yogaClass, paymentMethod)).url),
   );
   return fixture;
-}
-
-/** `source` is a FROM clause with its condition. */
-export async function countRows(source: string) {
-  return (await server.pool.query(`SELECT count(*) FROM ${source}`)).rows[0].count;
 }
 
 export function countRefundedBookings() {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { RUNNER_CONCURRENCY } from '../../src/jobs/job-runner.js';
+import { cancelClass } from '../support/requests.js';
 import { startServerProcess } from '../support/server-process.js';
 import { startSmtpServer } from '../support/smtp-server.js';
 import { server } from '../support/test-server.js';
@@ -41,10 +42,10 @@ describe('an external service that hangs', () => {
       ]);
       // A refund's webhook could still be running in this process when the next test starts.
       server.provider.webhooks.isPaused = true;
-      await cardClass.cancelClass();
+      await cancelClass(cardClass.teacher, cardClass.yogaClass).expect(200);
       await waitForValue(() => hangingCalls.length, RUNNER_CONCURRENCY);
 
-      await paypalClass.cancelClass();
+      await cancelClass(paypalClass.teacher, paypalClass.yogaClass).expect(200);
 
       await waitForValue(() => server.provider.paypal.orders[0].refundedAmountMinor, 1800);
       expect(hangingCalls).toHaveLength(RUNNER_CONCURRENCY);

@@ -3,13 +3,14 @@ import { describe, expect, it, vi } from 'vitest';
 import { jobHandlers } from '../../src/job-handlers.js';
 import { RUNNER_CONCURRENCY } from '../../src/jobs/job-runner.js';
 import { fetchClass } from '../support/class-factories.js';
+import { repeatConcurrently } from '../support/concurrency.js';
+import { cancelClass } from '../support/requests.js';
+import { countRows } from '../support/row-factories.js';
 import { APPLICATION_NAME_PREFIX, startServerProcess } from '../support/server-process.js';
 import { advanceTime, server } from '../support/test-server.js';
-import { createTestStudent } from '../support/user-factories.js';
+import { createTestStudents } from '../support/user-factories.js';
 import {
   countRefundedBookings,
-  countRows,
-  createMany,
   createSoldOutClass,
   createUpcomingClass,
   listCardRefunds,
@@ -64,8 +65,8 @@ describe('two server processes', () => {
   it('give 500 seats to exactly 500 of 1,000 students', async () => {
     const { teacher, yogaClass } = await createUpcomingClass(500);
     const [processes, students] = await Promise.all([
-      createMany(2, startServerProcess),
-      createMany(1000, createTestStudent),
+      repeatConcurrently(2, () => startServerProcess()),
+      createTestStudents(1000),
     ]);
 
     const results = await bookConcurrently(processes, students, yogaClass);
@@ -79,14 +80,14 @@ describe('two server processes', () => {
   });
 
   it('refund each payment once within minutes of a SIGKILL during refunds', async () => {
-    const [{ cancelClass }, firstProcess] = await Promise.all([
+    const [{ teacher, yogaClass }, firstProcess] = await Promise.all([
       createSoldOutClass(30, 'card'),
       startServerProcess(),
     ]);
     // The provider makes the refunds, and the server learns of none of them.
     server.provider.webhooks.isPaused = true;
     server.provider.setFaults(({ method }) => (method === 'POST' ? 'timeout' : undefined));
-    await cancelClass();
+    await cancelClass(teacher, yogaClass).expect(200);
     await waitForValue(() => listCardRefunds().flat().length, RUNNER_CONCURRENCY);
 
     await firstProcess.stopProcess('SIGKILL');
@@ -103,8 +104,8 @@ describe('loss of every database connection', () => {
   it('leaves one booking and one notification for each student who retries', async () => {
     const { teacher, yogaClass } = await createUpcomingClass(500);
     const [processes, students] = await Promise.all([
-      createMany(2, startServerProcess),
-      createMany(300, createTestStudent),
+      repeatConcurrently(2, () => startServerProcess()),
+      createTestStudents(300),
     ]);
 
     const [results] = await Promise.all([
@@ -120,12 +121,12 @@ describe('loss of every database connection', () => {
   });
 
   it('refunds each payment once, with no process restarted', async () => {
-    const [{ cancelClass }, processes] = await Promise.all([
+    const [{ teacher, yogaClass }, processes] = await Promise.all([
       createSoldOutClass(80, 'card'),
-      createMany(2, startServerProcess),
+      repeatConcurrently(2, () => startServerProcess()),
     ]);
     server.provider.webhooks.isPaused = true;
-    await cancelClass();
+    await cancelClass(teacher, yogaClass).expect(200);
 
     await terminateConnectionsAt([1, 10, 20], countRefundedBookings);
     await runMinutelyJobsAfter(3);

@@ -3,12 +3,13 @@ import { notifyFollowers } from '../../src/follows/follow-service.js';
 import { postSeries } from '../series/series-factories.js';
 import { fetchNotifications } from '../support/booking-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
+import { cancelClass } from '../support/requests.js';
+import { countRows } from '../support/row-factories.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
 const putFollow = (user, teacher) => user.api.put(`/teachers/${teacher.id}/follow`);
 const fetchTeacher = async (user, { id }) => (await user.api.get(`/teachers/${id}`)).body;
-const countRows = async (table) => (await server.pool.query(`SELECT FROM ${table}`)).rowCount;
 
 async function createFollowedTeacher() {
   const [teacher, follower] = await Promise.all([createTestTeacher(), createTestStudent()]);
@@ -85,7 +86,7 @@ describe('class_published', () => {
     const { teacher, follower } = await createFollowedTeacher();
     const yogaClass = await createTestClass(teacher);
 
-    await teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: 'Wrong day' });
+    await cancelClass(teacher, yogaClass);
 
     expect(await deliverPublications(follower)).toEqual([]);
   });

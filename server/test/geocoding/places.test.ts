@@ -1,10 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestStudent } from '../support/user-factories.js';
-
-async function getAsStudent(path, query) {
-  const student = await createTestStudent();
-  return student.api.get(path).query(query);
-}
+import { getAsStudent } from '../support/user-factories.js';
 
 async function searchLabels(searchText) {
   const response = await getAsStudent('/places', { searchText });

@@ -8,7 +8,8 @@ import {
 import { createTestSeries } from '../series/series-factories.js';
 import { fetchBooking } from '../support/booking-factories.js';
 import { createTestClass, fetchClass } from '../support/class-factories.js';
-import { createPaidBooking, runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { createPaidBooking } from '../support/payment-factories.js';
 import { uploadTestPhoto } from '../support/photo-factories.js';
 import { anonymousApi, server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';

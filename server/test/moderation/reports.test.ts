@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createTestChat } from '../chat/chat-factories.js';
 import { createTestClass, createTestDraft } from '../support/class-factories.js';
+import { repeatConcurrently } from '../support/concurrency.js';
+import { patchClass } from '../support/requests.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 import { postReport, runOperatorCommand } from './moderation-factories.js';
 
@@ -25,7 +27,7 @@ describe('POST /reports', () => {
     const yogaClass = await createTestClass(teacher, { description: 'Cures everything' });
     await postReport(student, 'class', yogaClass).expect(201);
 
-    await teacher.api.patch(`/classes/${yogaClass.id}`).send({ description: 'Gentle' }).expect(200);
+    await patchClass(teacher, yogaClass, { description: 'Gentle' }).expect(200);
 
     expect(await runOperatorCommand('list')).toContain('Cures everything');
   });
@@ -60,9 +62,7 @@ describe('POST /reports', () => {
 
   it('returns 429 for the 31st report of a day', async () => {
     const [student, teacher] = await createUsers();
-    await Promise.all(
-      Array.from({ length: 30 }, () => postReport(student, 'user', teacher).expect(201)),
-    );
+    await repeatConcurrently(30, () => postReport(student, 'user', teacher).expect(201));
 
     expect((await postReport(student, 'user', teacher)).status).toBe(429);
   });

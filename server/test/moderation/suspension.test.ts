@@ -9,16 +9,20 @@ import {
   fetchBooking,
 } from '../support/booking-factories.js';
 import { createTestClass, fetchClass } from '../support/class-factories.js';
-import { createPaidBooking, runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { createPaidBooking } from '../support/payment-factories.js';
 import { anonymousApi, server } from '../support/test-server.js';
-import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
+import {
+  createTestStudent,
+  createTestTeacher,
+  getLatestSignInCode,
+} from '../support/user-factories.js';
 import { createOfferedSeat, listOfferHolderIds } from '../waitlist/waitlist-factories.js';
 import { runOperatorCommand } from './moderation-factories.js';
 
 async function submitSignIn({ email }) {
   await anonymousApi.post('/auth/code').send({ email }).expect(204);
-  const [code] = server.sentEmails.at(-1).text.match(/\d{6}/);
-  return anonymousApi.post('/auth/verify').send({ email, code });
+  return anonymousApi.post('/auth/verify').send({ email, code: getLatestSignInCode() });
 }
 
 async function createSuspendedTeacher() {

@@ -104,7 +104,7 @@ describe('sendUserEmail job', () => {
   it('sends nothing when the account was deleted after the job was enqueued', async () => {
     const student = await createTestStudent();
     await enqueueJobs(server.pool, sendUserEmailJob, [{ userId: student.id, ...content }]);
-    await server.pool.query('UPDATE users SET email = NULL, deleted_at = $1', [new Date()]);
+    await student.api.delete('/me').expect(204);
 
     await server.runDueJobs();
 

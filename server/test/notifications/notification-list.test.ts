@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createNotifications } from '../../src/notifications/create-notifications.js';
+import { fetchNotifications } from '../support/booking-factories.js';
 import { advanceTime, server } from '../support/test-server.js';
 import type { TestUser } from '../support/user-factories.js';
-import { insertBookedClass, listNotifications } from './notification-factories.js';
+import { insertBookedClass } from './notification-factories.js';
 
 async function getUnreadCount(user: TestUser) {
   return (await user.api.get('/me/notifications/unread-count').expect(200)).body.unreadCount;
@@ -15,7 +16,7 @@ describe('GET /me/notifications', () => {
       { type: 'reminder', details: { hoursBeforeStart: 24 }, ...references },
     ]);
 
-    const [notification] = await listNotifications(student);
+    const [notification] = await fetchNotifications(student);
 
     expect(notification).toMatchObject({
       type: 'reminder',
@@ -34,7 +35,7 @@ describe('GET /me/notifications', () => {
     const { student, notifyStudent } = await insertBookedClass({ paymentStatus: 'refunded' });
     await notifyStudent();
 
-    const [notification] = await listNotifications(student);
+    const [notification] = await fetchNotifications(student);
 
     expect(notification.booking.refundStatus).toBe('refunded');
   });
@@ -44,7 +45,7 @@ describe('GET /me/notifications', () => {
     await notifyStudent();
     await teacher.api.patch('/me').send({ displayName: 'Inés Soler' });
 
-    const [notification] = await listNotifications(student);
+    const [notification] = await fetchNotifications(student);
 
     expect(notification.class.teacher.displayName).toBe('Inés Soler');
   });
@@ -53,7 +54,7 @@ describe('GET /me/notifications', () => {
     const { teacher, notifyStudent } = await insertBookedClass();
     await notifyStudent();
 
-    expect(await listNotifications(teacher)).toEqual([]);
+    expect(await fetchNotifications(teacher)).toEqual([]);
   });
 
   it('lists the newest first', async () => {
@@ -62,7 +63,7 @@ describe('GET /me/notifications', () => {
     advanceTime({ minutes: 1 });
     await createNotifications(server.pool, [{ type: 'class_cancelled', ...references }]);
 
-    expect(await listNotifications(student)).toMatchObject([
+    expect(await fetchNotifications(student)).toMatchObject([
       { type: 'class_cancelled' },
       { type: 'payment_received' },
     ]);
@@ -77,7 +78,7 @@ describe('GET /me/notifications', () => {
       await student.api.get('/me/notifications').query({ limit: 2, cursor: firstPage.nextCursor })
     ).body;
 
-    expect([...firstPage.items, ...secondPage.items]).toEqual(await listNotifications(student));
+    expect([...firstPage.items, ...secondPage.items]).toEqual(await fetchNotifications(student));
     expect(secondPage.nextCursor).toBeNull();
   });
 });
@@ -86,7 +87,7 @@ describe('marking notifications as read', () => {
   it('lowers the unread count by one for a single notification', async () => {
     const { student, notifyStudent } = await insertBookedClass();
     await Promise.all([notifyStudent(), notifyStudent()]);
-    const [notification] = await listNotifications(student);
+    const [notification] = await fetchNotifications(student);
 
     await student.api.post(`/notifications/${notification.id}/read`).expect(204);
 
@@ -96,7 +97,7 @@ describe('marking notifications as read', () => {
   it("returns 404 for another user's notification and leaves it unread", async () => {
     const { student, teacher, notifyStudent } = await insertBookedClass();
     await notifyStudent();
-    const [notification] = await listNotifications(student);
+    const [notification] = await fetchNotifications(student);
 
     await teacher.api.post(`/notifications/${notification.id}/read`).expect(404);
 

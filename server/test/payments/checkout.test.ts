@@ -9,6 +9,7 @@ import {
   DECLINED_CARD,
   postCheckout,
   submitProviderPage,
+  submitWithoutRedirect,
 } from '../support/payment-factories.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
@@ -48,7 +49,7 @@ describe.each([
   it('confirms the booking by webhook alone', async () => {
     const { student, booking, url } = await createPendingBooking(paymentMethod);
 
-    await fetch(url, { method: 'POST', redirect: 'manual' });
+    await submitWithoutRedirect(url);
 
     expect(await fetchBooking(student, booking)).toMatchObject({
       status: 'confirmed',

@@ -5,6 +5,7 @@ import {
   createPendingBooking,
   submitWithoutCallbacks,
 } from '../support/payment-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 
 const { stripe, paypal, webhooks } = server.provider;
@@ -69,7 +70,7 @@ describe.each([
       webhooks.isPaused = true;
       await createRefund(amount);
 
-      await student.api.post(`/bookings/${booking.id}/cancel`);
+      await cancelBooking(student, booking);
       await server.runDueJobs();
 
       expect(await fetchBooking(student, booking)).toMatchObject(REFUNDED_BOOKING);

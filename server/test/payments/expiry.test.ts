@@ -9,13 +9,14 @@ import {
   fetchNotifications,
 } from '../support/booking-factories.js';
 import { ONLINE_CLASS_FIELDS } from '../support/class-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createPendingBooking,
   postCheckout,
-  runJobsAfter,
   submitProviderPage,
   submitWithoutCallbacks,
 } from '../support/payment-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { advanceTime, server } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
 
@@ -156,7 +157,7 @@ describe('cancelling a pending booking', () => {
     vi.setSystemTime('2027-06-12T05:00:00Z');
     const { student, booking } = await createPendingBooking('card');
 
-    await student.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+    await cancelBooking(student, booking).expect(200);
     await server.runDueJobs();
 
     expect(stripe.sessions[0].status).toBe('expired');
@@ -166,7 +167,7 @@ describe('cancelling a pending booking', () => {
     const { student, booking, url } = await createPendingBooking('card');
     await submitWithoutCallbacks(url);
 
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
     await server.runDueJobs();
 
     expect((await fetchBooking(student, booking)).paymentStatus).toBe('refunded');

@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { listCaptures } from '../faults/booking-invariants.js';
 import { fetchBooking } from '../support/booking-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createPendingBooking,
   postCheckout,
-  runJobsAfter,
   submitProviderPage,
+  submitWithoutRedirect,
 } from '../support/payment-factories.js';
+import { cancelBooking, cancelClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 
-const { stripe, paypal, webhooks } = server.provider;
+const { webhooks } = server.provider;
 
 async function changeMethodAndPay({ student, booking }, paymentMethod) {
   const { url } = (await postCheckout(student, booking, paymentMethod)).body;
@@ -17,25 +20,20 @@ async function changeMethodAndPay({ student, booking }, paymentMethod) {
 }
 
 const ACTIONS = {
-  payFirstCheckout: ({ url }) => fetch(url, { method: 'POST', redirect: 'manual' }),
+  payFirstCheckout: ({ url }) => submitWithoutRedirect(url),
   payByCard: (fixture) => changeMethodAndPay(fixture, 'card'),
   payByPaypal: (fixture) => changeMethodAndPay(fixture, 'paypal'),
   changeToCash: ({ student, booking }) => postCheckout(student, booking, 'cash'),
-  cancelBooking: ({ student, booking }) => student.api.post(`/bookings/${booking.id}/cancel`),
-  cancelClass: ({ teacher, yogaClass }) =>
-    teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: 'Storm warning' }),
+  cancelBooking: ({ student, booking }) => cancelBooking(student, booking),
+  cancelClass: ({ teacher, yogaClass }) => cancelClass(teacher, yogaClass),
   expireBooking: () => runJobsAfter({ minutes: 15 }),
 };
 
-/** What the providers hold for the teacher, read from their records instead of the server's. */
 function getRetainedAmountMinor() {
-  const paidSessions = stripe.sessions.filter(({ status }) => status === 'complete');
-  const paidOrders = paypal.orders.filter(({ capture }) => capture);
-  return [
-    ...paidSessions.map(({ amount }) => amount),
-    ...paidSessions.flatMap(({ refunds }) => refunds.map(({ amount }) => -amount)),
-    ...paidOrders.map(({ amountMinor, refundedAmountMinor }) => amountMinor - refundedAmountMinor),
-  ].reduce((sum, amountMinor) => sum + amountMinor, 0);
+  return listCaptures().reduce(
+    (sum, { amountMinor, refundedAmountMinor }) => sum + amountMinor - refundedAmountMinor,
+    0,
+  );
 }
 
 describe('random concurrent actions on a pending booking', () => {

@@ -1,14 +1,15 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createPaymentProviders } from '../../src/payments/payment-config.js';
 import { fetchBooking, fetchNotifications } from '../support/booking-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import {
   createOnboardedTeacher,
   createPaidBooking,
   createPaidClass,
   openTestCheckout,
-  runJobsAfter,
   submitProviderPage,
 } from '../support/payment-factories.js';
+import { cancelBooking, cancelClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 
 const { stripe, paypal, webhooks, requests, setFaults, environment } = server.provider;
@@ -18,7 +19,7 @@ const isStripeRefund = ({ method, path }) => method === 'POST' && path === '/v1/
 /** The refund job is enqueued and has not run. */
 async function createCancelledBooking(paymentMethod, fields = {}) {
   const { teacher, student, booking } = await createPaidBooking(paymentMethod, fields);
-  await student.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+  await cancelBooking(student, booking).expect(200);
   const fetchPaymentStatus = async () => (await fetchBooking(student, booking)).paymentStatus;
   return { teacher, student, booking, fetchPaymentStatus };
 }
@@ -77,7 +78,7 @@ describe('a Stripe refund', () => {
       request === requests.filter(isStripeRefund)[1] ? 'timeout' : undefined,
     );
 
-    await teacher.api.post(`/classes/${yogaClass.id}/cancel`).send({ reason: 'Storm warning' });
+    await cancelClass(teacher, yogaClass);
     await server.runDueJobs();
     await runJobsAfter({ minutes: 1 });
 

@@ -8,6 +8,7 @@ import {
   submitProviderPage,
   submitWithoutCallbacks,
 } from '../support/payment-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { advanceTime, anonymousApi, server } from '../support/test-server.js';
 
 const { paypal, webhooks } = server.provider;
@@ -50,7 +51,7 @@ describe.each(['card', 'paypal'])('a %s success webhook', (paymentMethod) => {
 
   it('changes nothing when it is repeated after the refund', async () => {
     const { student, booking } = await createPaidBooking(paymentMethod);
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
     await server.runDueJobs();
 
     await webhooks.deliver(webhooks.getLatest(SUCCESS_EVENT_BY_METHOD[paymentMethod]));

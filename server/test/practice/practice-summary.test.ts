@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createBookedClass, createTestBooking } from '../support/booking-factories.js';
 import { createTestClass } from '../support/class-factories.js';
+import { recordAttendance } from '../support/requests.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
 /** A student with a booking at each of the UTC times, given as `MM-ddTHH:mm` in 2027. */
@@ -32,7 +33,7 @@ describe('GET /me/practice-summary', () => {
   it('excludes a no_show booking', async () => {
     const { teacher, student, booking } = await createBookedClass();
     vi.setSystemTime('2027-06-13T00:00:00Z');
-    await teacher.api.put(`/bookings/${booking.id}/attendance`).send({ status: 'no_show' });
+    await recordAttendance(teacher, booking, 'no_show');
 
     expect((await fetchSummary(student)).classCount).toBe(0);
   });

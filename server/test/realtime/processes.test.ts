@@ -1,31 +1,20 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createTestChat, emitMessage } from '../chat/chat-factories.js';
 import { insertBookedClass } from '../notifications/notification-factories.js';
+import { waitForBackend, waitForBlockedStatement } from '../support/concurrency.js';
 import { startServerProcess } from '../support/server-process.js';
 import { startTestServer } from '../support/start-test-server.js';
 import { server } from '../support/test-server.js';
 import { connectSocket, recordEvents, waitForEvent } from './test-sockets.js';
 
-const RECOVERY_TIMEOUT_MS = 20_000;
-
-async function waitForBackend(condition: string) {
-  return vi.waitUntil(
-    async () => {
-      const { rows } = await server.pool.query(
-        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND ${condition}`,
-      );
-      return rows[0]?.pid;
-    },
-    { timeout: RECOVERY_TIMEOUT_MS },
-  );
-}
+const TERMINATION_TIMEOUT_MS = 20_000;
 
 const waitForListenBackend = () => waitForBackend(`query LIKE 'LISTEN "socket.io%'`);
 
 async function terminateListenConnection() {
   await server.pool.query('SELECT pg_terminate_backend($1, $2)', [
     await waitForListenBackend(),
-    RECOVERY_TIMEOUT_MS,
+    TERMINATION_TIMEOUT_MS,
   ]);
 }
 
@@ -117,7 +106,7 @@ describe('graceful shutdown', () => {
     await lockClient.query('BEGIN; SELECT FROM conversations FOR UPDATE');
     socket.emit('message:send', { tempId: 'temp-1', conversationId, body: 'First' });
     socket.emit('message:send', { tempId: 'temp-2', conversationId, body: 'Second' });
-    await waitForBackend(`wait_event_type = 'Lock'`);
+    await waitForBlockedStatement();
 
     const shutdown = secondServer.stop();
     await waitForEvent(socket, 'disconnect');

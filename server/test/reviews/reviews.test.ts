@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createBookedClass, fetchBooking } from '../support/booking-factories.js';
+import { repeatConcurrently } from '../support/concurrency.js';
+import { cancelBooking, recordAttendance } from '../support/requests.js';
 import { createTestStudent } from '../support/user-factories.js';
 import {
   CLASS_END_TIME,
@@ -9,15 +11,12 @@ import {
   postReview,
 } from './review-factories.js';
 
-const recordAttendance = (teacher, booking, status) =>
-  teacher.api.put(`/bookings/${booking.id}/attendance`).send({ status }).expect(200);
-
 describe('POST /bookings/{bookingId}/reviews', () => {
   it.each(['confirmed', 'attended'])(
     'stores the review of a booking that is %s',
     async (status) => {
       const { teacher, student, booking } = await createEndedClass();
-      await recordAttendance(teacher, booking, status);
+      await recordAttendance(teacher, booking, status).expect(200);
 
       const response = await postReview(student, booking, { rating: 4, text: ' Lovely light. ' });
 
@@ -43,14 +42,14 @@ describe('POST /bookings/{bookingId}/reviews', () => {
 
   it('returns review_not_allowed for a no_show booking', async () => {
     const { teacher, student, booking } = await createEndedClass();
-    await recordAttendance(teacher, booking, 'no_show');
+    await recordAttendance(teacher, booking, 'no_show').expect(200);
 
     expect((await postReview(student, booking)).body.code).toBe('review_not_allowed');
   });
 
   it('returns review_not_allowed for a cancelled booking', async () => {
     const { student, booking } = await createBookedClass();
-    await student.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(student, booking);
     vi.setSystemTime(CLASS_END_TIME);
 
     expect((await postReview(student, booking)).body.code).toBe('review_not_allowed');
@@ -66,9 +65,7 @@ describe('POST /bookings/{bookingId}/reviews', () => {
   it('stores one review when the request is sent 5 times concurrently', async () => {
     const { teacher, student, booking } = await createEndedClass();
 
-    const responses = await Promise.all(
-      Array.from({ length: 5 }, () => postReview(student, booking)),
-    );
+    const responses = await repeatConcurrently(5, () => postReview(student, booking));
 
     expect(responses.filter(({ body }) => body.code === 'already_reviewed')).toHaveLength(4);
     expect((await student.api.get(`/teachers/${teacher.id}/reviews`)).body.items).toHaveLength(1);
@@ -111,7 +108,7 @@ describe('PATCH and DELETE /reviews/{reviewId}', () => {
 
   it('keeps a review editable after the teacher records no_show', async () => {
     const { teacher, student, booking, review } = await createReviewedClass();
-    await recordAttendance(teacher, booking, 'no_show');
+    await recordAttendance(teacher, booking, 'no_show').expect(200);
 
     const response = await student.api.patch(`/reviews/${review.id}`).send({ rating: 1 });
 

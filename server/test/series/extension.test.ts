@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestBooking } from '../support/booking-factories.js';
-import { runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
 import { createTestStudent } from '../support/user-factories.js';
 import {
   cancelFollowingClasses,

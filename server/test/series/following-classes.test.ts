@@ -10,6 +10,7 @@ import {
   openTestCheckout,
   submitProviderPage,
 } from '../support/payment-factories.js';
+import { patchClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 import {
@@ -48,7 +49,7 @@ describe('PATCH /classes/{classId}/series', () => {
   it("keeps a later class's own values of the fields that the edit leaves unchanged", async () => {
     const { teacher, seriesId, classes } = await createTestSeries();
     const ownFields = { capacity: 30, startsAt: '2027-07-03T09:00:00.000Z' };
-    await teacher.api.patch(`/classes/${classes[3].id}`).send(ownFields);
+    await patchClass(teacher, classes[3], ownFields);
 
     await patchFollowingClasses(teacher, classes[0], await buildClassInput({ title: 'Sunrise' }));
 
@@ -58,7 +59,7 @@ describe('PATCH /classes/{classId}/series', () => {
 
   it('applies the pin together with an edited address', async () => {
     const { teacher, seriesId, classes } = await createTestSeries();
-    await teacher.api.patch(`/classes/${classes[3].id}`).send({ address: 'Porto', lat: 41.15 });
+    await patchClass(teacher, classes[3], { address: 'Porto', lat: 41.15 });
 
     await patchFollowingClasses(teacher, classes[0], { address: 'Terreiro do Paço' });
 

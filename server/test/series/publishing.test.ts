@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createTestClass, createTestDraft, fetchClass } from '../support/class-factories.js';
-import { runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { cancelClass } from '../support/requests.js';
 import { createTestTeacher } from '../support/user-factories.js';
 import {
   createTestSeries,
@@ -153,7 +154,7 @@ describe('POST /classes/{classId}/series', () => {
 describe('GET /series/{seriesId}/classes', () => {
   it('omits started and cancelled classes', async () => {
     const { teacher, seriesId, classes } = await createTestSeries();
-    await teacher.api.post(`/classes/${classes[2].id}/cancel`).send({ reason: 'Holiday' });
+    await cancelClass(teacher, classes[2]);
     vi.setSystemTime(classes[0].startsAt);
 
     expect(await fetchSeriesClasses(teacher, seriesId)).toEqual([classes[1], classes[3]]);

@@ -8,6 +8,7 @@ import {
   createTestDraft,
   ONLINE_CLASS_FIELDS,
 } from '../support/class-factories.js';
+import { cancelClass } from '../support/requests.js';
 import { anonymousApi, server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 
@@ -42,7 +43,7 @@ describe('GET /share/classes/{classId}', () => {
   it('says that a class was cancelled, without the reason', async () => {
     const teacher = await createTestTeacher();
     const { id } = await createTestClass(teacher);
-    await teacher.api.post(`/classes/${id}/cancel`).send({ reason: 'I have the flu' });
+    await cancelClass(teacher, { id }, 'I have the flu');
 
     const page = await fetchPage(`classes/${id}`);
 

@@ -1,4 +1,5 @@
 import { createTestClass } from './class-factories.js';
+import { postBooking } from './requests.js';
 import { createTestStudent, createTestTeacher, type TestUser } from './user-factories.js';
 
 /** Returns the Booking that the API created. A free class ignores `paymentMethod`. */
@@ -7,8 +8,7 @@ export async function createTestBooking(
   yogaClass: { id: string },
   paymentMethod = 'cash',
 ) {
-  const request = student.api.post(`/classes/${yogaClass.id}/bookings`).send({ paymentMethod });
-  return (await request.expect(201)).body;
+  return (await postBooking(student, yogaClass, { paymentMethod }).expect(201)).body;
 }
 
 /** A new teacher's 18.00 EUR class, which a new student has booked with cash. */
@@ -22,7 +22,8 @@ export async function fetchBooking(student: TestUser, { id }: { id: string }) {
   return (await student.api.get(`/bookings/${id}`).expect(200)).body;
 }
 
-export async function fetchNotifications(user: TestUser, type: string) {
-  const response = await user.api.get('/me/notifications').expect(200);
-  return response.body.items.filter((notification: { type: string }) => notification.type === type);
+/** With no `type`, returns the notifications of every type. */
+export async function fetchNotifications(user: TestUser, type?: string) {
+  const { items } = (await user.api.get('/me/notifications').expect(200)).body;
+  return type ? items.filter((notification) => notification.type === type) : items;
 }

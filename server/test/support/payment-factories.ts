@@ -1,7 +1,6 @@
-import type { Duration } from 'date-fns';
 import { createTestBooking } from './booking-factories.js';
 import { createTestClass } from './class-factories.js';
-import { advanceTime, server } from './test-server.js';
+import { server } from './test-server.js';
 import { createTestStudent, createTestTeacher, type TestUser } from './user-factories.js';
 
 export const DECLINED_CARD = { cardNumber: '4000 0000 0000 0002' };
@@ -12,11 +11,16 @@ export async function submitProviderPage(url: string, fields: Record<string, str
   return { status: response.status, text: await response.text() };
 }
 
-/** Submits the page with webhooks paused and no redirect, so that the server learns nothing. */
-export async function submitWithoutCallbacks(url: string) {
-  server.provider.webhooks.isPaused = true;
+/** Submits the page without following its redirect, so the return page is not requested. */
+export async function submitWithoutRedirect(url: string) {
   const response = await fetch(url, { method: 'POST', redirect: 'manual' });
   return { returnUrl: response.headers.get('Location') ?? '' };
+}
+
+/** Also pauses webhooks, so the server receives no request about the submission. */
+export function submitWithoutCallbacks(url: string) {
+  server.provider.webhooks.isPaused = true;
+  return submitWithoutRedirect(url);
 }
 
 /** A teacher who accepts card, PayPal and cash. */
@@ -59,9 +63,4 @@ export async function createPaidBooking(...parameters: Parameters<typeof createP
   const fixture = await createPendingBooking(...parameters);
   await submitProviderPage(fixture.url);
   return fixture;
-}
-
-export async function runJobsAfter(duration: Duration) {
-  advanceTime(duration);
-  await server.runDueJobs();
 }

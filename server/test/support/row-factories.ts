@@ -59,3 +59,25 @@ export async function insertClassRow(
   );
   return rows[0];
 }
+
+/** Stores a PayPal booking of 18.00 EUR, without its seat, payment row and notifications. */
+export async function insertBookingRow(
+  yogaClass: { id: string },
+  student: { id: string },
+  { status = 'confirmed', paymentStatus = 'paid' } = {},
+): Promise<{ id: string }> {
+  const { rows } = await server.pool.query(
+    `INSERT INTO bookings (
+       class_id, student_id, status, payment_method, payment_status, amount_minor, currency, created_at
+     )
+     VALUES ($1, $2, $3, 'paypal', $4, 1800, 'EUR', $5)
+     RETURNING id`,
+    [yogaClass.id, student.id, status, paymentStatus, new Date()],
+  );
+  return rows[0];
+}
+
+/** `source` is a FROM clause with its condition. */
+export async function countRows(source: string) {
+  return (await server.pool.query(`SELECT count(*) FROM ${source}`)).rows[0].count;
+}

@@ -3,6 +3,7 @@ import { createSession } from '../../src/auth/session-service.js';
 import { findOrInsertUser } from '../../src/users/user-repository.js';
 import type { TeacherProfileChanges, UserChanges } from '../../src/users/user-schemas.js';
 import { updateTeacherProfile, updateUser } from '../../src/users/user-service.js';
+import { repeatConcurrently } from './concurrency.js';
 import { createApiClient, server } from './test-server.js';
 
 type UserFields = UserChanges & { email?: string };
@@ -32,4 +33,17 @@ export async function createTestTeacher({
   });
   await updateTeacherProfile(server.pool, teacher.id, { acceptsCash: true, ...teacherProfile });
   return teacher;
+}
+
+export function createTestStudents(count: number) {
+  return repeatConcurrently(count, () => createTestStudent());
+}
+
+export async function getAsStudent(path: string, query: object = {}) {
+  const student = await createTestStudent();
+  return student.api.get(path).query(query);
+}
+
+export function getLatestSignInCode() {
+  return server.sentEmails.at(-1).text.match(/\d{6}/)[0];
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { fetchNotifications } from '../support/booking-factories.js';
 import { createTestClass, fetchClass } from '../support/class-factories.js';
+import { cancelClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
 import {
@@ -13,8 +14,6 @@ import {
 } from './waitlist-factories.js';
 
 const getWaitlist = (user, { id }) => user.api.get(`/classes/${id}/waitlist`);
-const cancelClass = (teacher, { id }) =>
-  teacher.api.post(`/classes/${id}/cancel`).send({ reason: 'Storm warning' }).expect(200);
 
 describe('POST /classes/{classId}/waitlist', () => {
   it('returns the position after the students who joined earlier', async () => {
@@ -118,7 +117,7 @@ describe('closing a waitlist', () => {
   it('offers none of the seats that cancelling the class releases', async () => {
     const { teacher, yogaClass, waitingStudents } = await createFullClass();
 
-    await cancelClass(teacher, yogaClass);
+    await cancelClass(teacher, yogaClass).expect(200);
 
     expect(await fetchNotifications(waitingStudents[0], 'waitlist_offer')).toEqual([]);
   });
@@ -126,7 +125,7 @@ describe('closing a waitlist', () => {
   it('notifies a waiting student once of the cancellation', async () => {
     const { teacher, yogaClass, waitingStudents } = await createFullClass();
 
-    await cancelClass(teacher, yogaClass);
+    await cancelClass(teacher, yogaClass).expect(200);
 
     expect(await fetchNotifications(waitingStudents[0], 'waitlist_changed')).toMatchObject([
       { details: { waitlistChange: 'class_cancelled' } },
@@ -136,7 +135,7 @@ describe('closing a waitlist', () => {
   it('deletes the offers of a cancelled class that has no active booking', async () => {
     const { teacher, yogaClass } = await createOfferedSeat();
 
-    await cancelClass(teacher, yogaClass);
+    await cancelClass(teacher, yogaClass).expect(200);
 
     expect(await countSeats(yogaClass)).toEqual(
       buildSeatCounts({ enrolledCount: 0, offeredCount: 0 }),

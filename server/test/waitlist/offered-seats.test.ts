@@ -1,18 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import { fetchClass } from '../support/class-factories.js';
-import { runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { cancelBooking, patchClass, postBooking } from '../support/requests.js';
 import { server } from '../support/test-server.js';
+import { createTestStudents } from '../support/user-factories.js';
 import {
   buildSeatCounts,
-  cancelBooking,
   countSeats,
   createFullClass,
   createOfferedSeat,
-  createTestStudents,
   deleteWaitlistEntry,
   listOfferHolderIds,
-  patchClass,
-  postBooking,
   postWaitlistEntry,
 } from './waitlist-factories.js';
 
@@ -69,7 +67,7 @@ describe('concurrent requests', () => {
     const otherStudents = await createTestStudents(20);
 
     await Promise.all([
-      ...bookings.map(cancelBooking),
+      ...bookings.map((booking) => cancelBooking(booking.student, booking).expect(200)),
       ...otherStudents.map((student) => postBooking(student, yogaClass).expect(409)),
     ]);
 

@@ -2,19 +2,19 @@ import { describe, expect, it, vi } from 'vitest';
 import { createTestSeries, patchFollowingClasses } from '../series/series-factories.js';
 import { createTestBooking, fetchNotifications } from '../support/booking-factories.js';
 import { fetchClass } from '../support/class-factories.js';
-import { createPendingBooking, runJobsAfter } from '../support/payment-factories.js';
+import { runJobsAfter } from '../support/jobs.js';
+import { createPendingBooking } from '../support/payment-factories.js';
+import { cancelBooking, patchClass } from '../support/requests.js';
 import { server } from '../support/test-server.js';
 import { createTestStudent } from '../support/user-factories.js';
 import {
   addWaitingStudents,
   buildSeatCounts,
-  cancelBooking,
   countSeats,
   createFullClass,
   createOfferedSeat,
   deleteWaitlistEntry,
   listOfferHolderIds,
-  patchClass,
 } from './waitlist-factories.js';
 
 const fetchStatus = async (user, yogaClass) => (await fetchClass(user, yogaClass)).myWaitlistStatus;
@@ -24,7 +24,7 @@ describe('a freed seat', () => {
     const { yogaClass, bookings, waitingStudents } = await createFullClass({ capacity: 2 });
     vi.setSystemTime('2027-06-10T07:00:00Z');
 
-    await cancelBooking(bookings[0]);
+    await cancelBooking(bookings[0].student, bookings[0]).expect(200);
 
     expect(await listOfferHolderIds(yogaClass)).toEqual([waitingStudents[0].id]);
     expect(await countSeats(yogaClass)).toEqual(

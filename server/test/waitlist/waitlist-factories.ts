@@ -1,19 +1,11 @@
 import { createTestBooking } from '../support/booking-factories.js';
 import { createTestClass } from '../support/class-factories.js';
+import { cancelBooking } from '../support/requests.js';
 import { server } from '../support/test-server.js';
-import { createTestStudent, createTestTeacher } from '../support/user-factories.js';
+import { createTestStudents, createTestTeacher } from '../support/user-factories.js';
 
 export const postWaitlistEntry = (user, { id }) => user.api.post(`/classes/${id}/waitlist`);
 export const deleteWaitlistEntry = (user, { id }) => user.api.delete(`/classes/${id}/waitlist`);
-export const postBooking = (user, { id }) => user.api.post(`/classes/${id}/bookings`);
-export const patchClass = (teacher, { id }, changes) =>
-  teacher.api.patch(`/classes/${id}`).send(changes);
-export const cancelBooking = ({ student, id }) =>
-  student.api.post(`/bookings/${id}/cancel`).expect(200);
-
-export function createTestStudents(count: number) {
-  return Promise.all(Array.from({ length: count }, () => createTestStudent()));
-}
 
 /** Returns the new students in the order of joining. */
 export async function addWaitingStudents(yogaClass, count: number) {
@@ -39,7 +31,7 @@ export async function createFullClass({ capacity = 1, waitingCount = 2 } = {}) {
 /** A class whose only seat is offered to `holder`, with `nextStudent` waiting. */
 export async function createOfferedSeat() {
   const { teacher, yogaClass, bookings, waitingStudents } = await createFullClass();
-  await cancelBooking(bookings[0]);
+  await cancelBooking(bookings[0].student, bookings[0]).expect(200);
   return { teacher, yogaClass, holder: waitingStudents[0], nextStudent: waitingStudents[1] };
 }
 
