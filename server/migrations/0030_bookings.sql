@@ -19,7 +19,7 @@ CREATE TABLE bookings (
   cancellation_cause text CHECK (cancellation_cause IN (
     'student', 'teacher', 'class_cancelled', 'expired', 'payment_failed', 'refunded'
   )),
-  -- The teacher's words, when the teacher cancelled the booking or its class.
+  -- Set when the teacher cancelled the booking or its class.
   cancel_reason text,
   created_at timestamptz NOT NULL,
   CHECK (refunded_amount_minor BETWEEN 0 AND amount_minor)

@@ -5,7 +5,7 @@ CREATE TABLE reviews (
   teacher_id uuid NOT NULL REFERENCES users,
   rating integer NOT NULL CHECK (rating BETWEEN 1 AND 5),
   text text NOT NULL,
-  -- The teacher's words.
+  -- Written by the teacher.
   reply text,
   created_at timestamptz NOT NULL
 );

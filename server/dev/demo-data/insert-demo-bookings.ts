@@ -20,7 +20,7 @@ const STATUS_BY_OUTCOME: Record<DemoBookingOutcome, BookingState['status']> = {
   refunded: 'attended',
 };
 
-/** Students take turns at the class's methods. One who has not paid pays at class, if that is offered. */
+/** Assigns the class's methods round-robin. An unpaid booking uses cash, if the class offers it. */
 function createBookingState(
   { priceMinor, paymentMethods }: ClassRow,
   outcome: DemoBookingOutcome,

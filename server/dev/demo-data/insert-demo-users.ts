@@ -16,7 +16,7 @@ export interface DemoContext {
 }
 
 /** The first name at example.com, such as ines@example.com. */
-export function getDemoEmail({ displayName }: DemoPerson): string {
+function getDemoEmail({ displayName }: DemoPerson): string {
   return `${normalizeSearchText(displayName).replace(/ .*/, '')}@example.com`;
 }
 

@@ -41,7 +41,7 @@ async function deleteAccountByCode(context: AppContext, fields: object): Promise
   return renderDeletionResult('Your account is deleted', 'You’re signed out on every device.');
 }
 
-/** Deletion without the app. The handlers validate, so that an error is shown inside the form. */
+/** Account deletion in a browser. The handlers validate, so that an error is shown inside the form. */
 export const deletionPageRoutes = [
   definePublicRoute({
     method: 'get',

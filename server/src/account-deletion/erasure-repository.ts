@@ -17,7 +17,7 @@ const ERASURE_STATEMENTS = [
   `UPDATE conversations
    SET last_message_at = (SELECT max(sent_at) FROM messages WHERE conversation_id = conversations.id)
    WHERE $1 IN (first_member_id, second_member_id)`,
-  // Every writer locks a review before its teacher's rating. The orders rule out a deadlock.
+  // Every writer locks a review before its teacher's rating. Locking in id order prevents a deadlock.
   'SELECT FROM reviews WHERE $1 IN (student_id, teacher_id) ORDER BY id FOR UPDATE',
   `SELECT
    FROM teacher_ratings

@@ -38,7 +38,7 @@ const CODES_PER_EMAIL: RateLimit = {
   windowSeconds: secondsInDay,
 };
 
-function createCodeEmail(email: string, code: string): Email {
+function buildCodeEmail(email: string, code: string): Email {
   return {
     to: email,
     subject: `${code} is your Tadasa code`,
@@ -63,7 +63,7 @@ export async function sendSignInCode(
   const expiresAt = addMinutes(new Date(), CODE_LIFETIME_MINUTES);
   await replaceSignInCode(pool, email, hashSecret(code), expiresAt);
   try {
-    await mailer.sendEmail(createCodeEmail(email, code));
+    await mailer.sendEmail(buildCodeEmail(email, code));
   } catch (error) {
     logger.error({ err: error }, 'sign-in code was not sent');
     throw new ApiError('mail_unavailable', 'SMTP server did not accept the message');

@@ -2,7 +2,7 @@ import type { Database } from '../database/queries.js';
 import { ApiError } from '../http/api-error.js';
 import { hasBlockBetween } from './block-repository.js';
 
-/** Does not say which of the two users made the block. */
+/** Does not reveal which of the two users made the block. */
 export function createBlockError(otherUserId: string): ApiError {
   return new ApiError('blocked', `A block exists between the caller and user ${otherUserId}`);
 }

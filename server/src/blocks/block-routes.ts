@@ -21,7 +21,7 @@ export const blockRoutes = [
     method: 'get',
     path: '/users/{userId}/block',
     operationId: 'getBlockStatus',
-    summary: 'Tells whether the caller blocks a user',
+    summary: 'Returns whether the caller blocks a user',
     tags: ['Blocks'],
     params: blockParamsSchema,
     response: blockStatusSchema,

@@ -27,7 +27,7 @@ function listCancellationNotifications({ before, after }: BookingTransition): Ne
   const type = 'booking_cancelled';
   switch (after.cancellationCause) {
     case 'student':
-      // The teacher is told of a booking only once it is confirmed.
+      // The teacher is notified of a booking only once it is confirmed.
       if (before.status === 'pending_payment') return [];
       return [{ ...teacher, type, details: { cancellationCause: 'student' } }];
     case 'teacher':
@@ -47,7 +47,7 @@ function listPaymentNotifications({ before, after }: BookingTransition): NewNoti
   const { student, teacher } = getRecipients(after);
   switch (after.paymentStatus) {
     case 'paid':
-      // The teacher records cash, so that is news to the student only.
+      // The teacher records cash, so only the student is notified of it.
       return [
         { ...(after.paymentMethod === 'cash' ? student : teacher), type: 'payment_received' },
       ];

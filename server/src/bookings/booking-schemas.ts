@@ -51,7 +51,7 @@ const sharedFieldsSchema = bookingSummarySchema
     refundedAmountMinor: z.int(),
     refundDueMinor: z.int().describe('What the teacher owes the student outside the app'),
     cancellationCause: cancellationCauseSchema.nullable(),
-    cancelReason: z.string().nullable().describe("The teacher's words"),
+    cancelReason: z.string().nullable().describe('Written by the teacher'),
   });
 
 /** The part of a review that its booking shows. It is here because `reviews` imports `bookings`. */
@@ -60,7 +60,7 @@ export const reviewSummarySchema = z
     id: idSchema,
     rating: z.int(),
     text: z.string(),
-    reply: z.string().nullable().describe("The teacher's words"),
+    reply: z.string().nullable().describe('Written by the teacher'),
   })
   .meta({ id: 'ReviewSummary' });
 

@@ -14,7 +14,7 @@ import type { ClassRow } from './class-repository.js';
 
 type ClassChange = NonNullable<NotificationDetails['changes']>[number];
 
-/** Students are not told of an edit to any other field. */
+/** Students are not notified of an edit to any other field. */
 const NOTIFIED_FIELDS: { change: ClassChange; fields: (keyof ClassRow)[] }[] = [
   { change: 'time', fields: ['startsAt', 'durationMin'] },
   { change: 'location', fields: ['address', 'lat', 'lng'] },

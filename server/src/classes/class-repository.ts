@@ -14,7 +14,7 @@ export interface StoredClassFields extends ClassFields {
   city: string | null;
 }
 
-/** Holds `meetingUrl`, so it is never a response as it stands. */
+/** Holds `meetingUrl`, so a response must parse it with a schema first. */
 export interface ClassRow extends ClassSummary, StoredClassFields {
   seriesId: string | null;
   cancelReason: string | null;

@@ -5,7 +5,7 @@ import { sendUserEmailJob, type UserEmail } from '../notifications/notification-
 import type { NotificationDetails } from '../notifications/notification-schemas.js';
 import { formatClassTime } from './class-emails.js';
 import type { ClassRow } from './class-repository.js';
-import type { QueueEntry, SeatOffer } from './seat-offer-repository.js';
+import type { WaitlistEntryRow, SeatOffer } from './seat-offer-repository.js';
 
 function buildOfferEmail(yogaClass: ClassRow, { studentId, offerExpiresAt }: SeatOffer): UserEmail {
   const { title, timeZone } = yogaClass;
@@ -42,7 +42,7 @@ export async function notifySeatOffers(
 export function notifyWaitlistChange(
   transaction: Transaction,
   classId: string,
-  entries: QueueEntry[],
+  entries: WaitlistEntryRow[],
   waitlistChange: NonNullable<NotificationDetails['waitlistChange']>,
 ): Promise<void> {
   return createNotifications(

@@ -7,12 +7,12 @@ import {
 } from '../database/queries.js';
 import { WAITLIST_STATUS_COLUMNS, type WaitlistStatus } from './waitlist-status.js';
 
-export interface QueueEntry {
+export interface WaitlistEntryRow {
   studentId: string;
   offerExpiresAt: Date | null;
 }
 
-export type SeatOffer = QueueEntry & { offerExpiresAt: Date };
+export type SeatOffer = WaitlistEntryRow & { offerExpiresAt: Date };
 
 export function findWaitlistStatus(
   database: Database,
@@ -44,7 +44,10 @@ export function listWaitlistedClasses(
 }
 
 /** In the order of joining. */
-export function listQueueEntries(database: Database, classId: string): Promise<QueueEntry[]> {
+export function listWaitlistEntries(
+  database: Database,
+  classId: string,
+): Promise<WaitlistEntryRow[]> {
   return queryRows(
     database,
     `SELECT student_id AS "studentId", offer_expires_at AS "offerExpiresAt"
@@ -55,7 +58,7 @@ export function listQueueEntries(database: Database, classId: string): Promise<Q
   );
 }
 
-export async function deleteQueueEntries(
+export async function deleteWaitlistEntries(
   transaction: Transaction,
   classIds: string[],
   studentIds: string[],

@@ -6,11 +6,11 @@ import { findClass, type ClassRow } from './class-repository.js';
 import { updateSeatOffersJob } from './seat-offer-jobs.js';
 import { notifySeatOffers, notifyWaitlistChange } from './seat-offer-notifications.js';
 import {
-  deleteQueueEntries,
-  listQueueEntries,
+  deleteWaitlistEntries,
+  listWaitlistEntries,
   listWaitlistedClasses,
   saveSeatOffers,
-  type QueueEntry,
+  type WaitlistEntryRow,
 } from './seat-offer-repository.js';
 
 const OFFER_DURATION_MINUTES = 120;
@@ -18,20 +18,20 @@ const OFFER_DURATION_MINUTES = 120;
 const LATE_OFFER_DURATION_MINUTES = 15;
 
 /** A held offer keeps its expiry, unless the class now starts earlier. */
-function getOfferExpiry({ offerExpiresAt }: QueueEntry, startsAt: Date, now: Date): Date {
+function getOfferExpiry({ offerExpiresAt }: WaitlistEntryRow, startsAt: Date, now: Date): Date {
   const durationMinutes = isPastCancellationDeadline(startsAt, now)
     ? LATE_OFFER_DURATION_MINUTES
     : OFFER_DURATION_MINUTES;
   return min([offerExpiresAt ?? addMinutes(now, durationMinutes), startsAt]);
 }
 
-function listStudentIds(entries: QueueEntry[]): string[] {
+function listStudentIds(entries: WaitlistEntryRow[]): string[] {
   return entries.map(({ studentId }) => studentId);
 }
 
 async function closeWaitlist(transaction: Transaction, { id, status }: ClassRow): Promise<void> {
-  const entries = await listQueueEntries(transaction, id);
-  await deleteQueueEntries(transaction, [id], listStudentIds(entries));
+  const entries = await listWaitlistEntries(transaction, id);
+  await deleteWaitlistEntries(transaction, [id], listStudentIds(entries));
   await saveSeatOffers(transaction, id, []);
   if (status === 'cancelled') {
     await notifyWaitlistChange(transaction, id, entries, 'class_cancelled');
@@ -44,9 +44,9 @@ async function assignFreeSeats(
   now: Date,
 ): Promise<void> {
   const { id: classId, startsAt, capacity, enrolledCount } = yogaClass;
-  const isExpired = ({ offerExpiresAt }: QueueEntry): boolean =>
+  const isExpired = ({ offerExpiresAt }: WaitlistEntryRow): boolean =>
     offerExpiresAt !== null && offerExpiresAt <= now;
-  const entries = await listQueueEntries(transaction, classId);
+  const entries = await listWaitlistEntries(transaction, classId);
   const expiredEntries = entries.filter(isExpired);
   const queue = entries.filter((entry) => !isExpired(entry));
 
@@ -54,7 +54,7 @@ async function assignFreeSeats(
   const offers = queue
     .slice(0, seatCount)
     .map((entry) => ({ ...entry, offerExpiresAt: getOfferExpiry(entry, startsAt, now) }));
-  await deleteQueueEntries(transaction, [classId], listStudentIds(expiredEntries));
+  await deleteWaitlistEntries(transaction, [classId], listStudentIds(expiredEntries));
   await saveSeatOffers(transaction, classId, offers);
 
   const newOffers = offers.filter(
@@ -70,8 +70,8 @@ async function assignFreeSeats(
 }
 
 /**
- * Restores the waitlist's invariant: the free seats of a class are offered to the first students in
- * line, and a started or cancelled class has no waitlist. Every change to a class's seats, start,
+ * Restores the waitlist's invariant: the free seats of a class are offered to its first entries,
+ * and a started or cancelled class has no waitlist. Every change to a class's seats, start,
  * status or waitlist calls it in the same transaction, with the lock of each class.
  */
 export async function updateSeatOffers(

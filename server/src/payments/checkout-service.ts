@@ -64,7 +64,7 @@ function preparePayment(
 
 /**
  * Returns the URL only once it is stored and the booking still awaits it. So nobody can pay a
- * checkout that `reconcilePayment` has not seen.
+ * checkout that `reconcilePayment` cannot close.
  */
 async function createCheckoutUrl(context: AppContext, newPayment: Payment): Promise<string | null> {
   const { pool, paymentProviders, publicUrl, logger } = context;

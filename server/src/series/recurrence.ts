@@ -17,7 +17,7 @@ export interface Recurrence {
   timeZone: string;
 }
 
-/** How an edit moved a class. A part that it left alone is undefined. */
+/** How an edit moved a class. An unchanged part is undefined. */
 export interface ScheduleShift {
   dayCount: number;
   startTime?: string;

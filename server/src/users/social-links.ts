@@ -15,7 +15,7 @@ const NETWORK_BY_PLATFORM: Partial<Record<SocialPlatform, SocialNetwork>> = {
   tiktok: { handlePrefix: 'https://tiktok.com/@', domains: ['tiktok.com'] },
 };
 
-/** Without its `@`, a name with a dot cannot be told from a domain, so it is not a handle. */
+/** Without its `@`, a name with a dot is indistinguishable from a domain, so it is not a handle. */
 const HANDLE_PATTERN = /^(@[\p{L}\p{N}_][\p{L}\p{M}\p{N}_.-]*|[\p{L}\p{M}\p{N}_-]+)$/u;
 
 type SocialLinkResult = { url: string } | { errorCode: 'invalid_link' | 'wrong_platform' };

@@ -27,7 +27,7 @@ export const waitlistRoutes = [
     method: 'delete',
     path: '/classes/{classId}/waitlist',
     operationId: 'leaveWaitlist',
-    summary: 'Removes the caller from the waitlist. A held offer passes to the next in line',
+    summary: 'Removes the caller from the waitlist. A held offer passes to the next entry',
     tags: ['Classes'],
     params: classParamsSchema,
     handle: ({ context, userId, params }) => leaveWaitlist(context.pool, userId, params.classId),

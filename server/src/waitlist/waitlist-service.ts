@@ -5,7 +5,7 @@ import { findActiveBooking } from '../classes/class-booking-repository.js';
 import { lockClass } from '../classes/class-repository.js';
 import { findBookingRefusal } from '../classes/class-rules.js';
 import { getClassSummariesById } from '../classes/class-summary-repository.js';
-import { deleteQueueEntries, findWaitlistStatus } from '../classes/seat-offer-repository.js';
+import { deleteWaitlistEntries, findWaitlistStatus } from '../classes/seat-offer-repository.js';
 import { updateSeatOffers } from '../classes/seat-offer-service.js';
 import type { WaitlistStatus } from '../classes/waitlist-status.js';
 import type { AppContext } from '../context.js';
@@ -53,13 +53,13 @@ export function joinWaitlist(
   });
 }
 
-/** A held offer passes to the next in line. The caller holds the lock of each class. */
+/** A held offer passes to the next entry. The caller holds the lock of each class. */
 export async function removeFromWaitlists(
   transaction: Transaction,
   userId: string,
   classIds: string[],
 ): Promise<void> {
-  await deleteQueueEntries(transaction, classIds, [userId]);
+  await deleteWaitlistEntries(transaction, classIds, [userId]);
   await updateSeatOffers(transaction, classIds);
 }
 

@@ -33,7 +33,7 @@ describe('the account deletion page', () => {
     expect((await student.api.get('/me')).status).toBe(200);
   });
 
-  it('says so when the email has no account', async () => {
+  it('shows "Nothing to delete" when the email has no account', async () => {
     expect((await confirmDeletion('nobody@example.com')).text).toContain('Nothing to delete');
   });
 

@@ -80,7 +80,7 @@ describe.each([
     expect((await student.api.get('/me/conversations')).body.items).toEqual([]);
   });
 
-  it("passes the student's waitlist offer to the next in line", async () => {
+  it("passes the student's waitlist offer to the next entry", async () => {
     const { teacher, yogaClass, holder, nextStudent } = await createOfferedSeat();
 
     await createBlock({ student: holder, teacher });

@@ -7,7 +7,7 @@ import { createTestStudent, createTestTeacher } from '../support/user-factories.
 const { meetingUrl } = ONLINE_CLASS_FIELDS;
 
 describe('GET /classes/{classId}', () => {
-  it('tells a new student how to book', async () => {
+  it('returns canBook, the default method and the deadline to a student with no booking', async () => {
     const teacher = await createTestTeacher({ teacherProfile: { yearsExperience: 9 } });
     const yogaClass = await createTestClass(teacher, { priceMinor: 1800 });
 
@@ -57,7 +57,7 @@ describe('GET /classes/{classId}', () => {
 });
 
 describe('meetingUrl', () => {
-  it('goes to the teacher and a confirmed student', async () => {
+  it('is returned to the teacher and a confirmed student', async () => {
     const { teacher, student, yogaClass, booking } = await createBookedClass(ONLINE_CLASS_FIELDS);
 
     expect(await fetchClass(teacher, yogaClass)).toMatchObject({ meetingUrl });
@@ -65,7 +65,7 @@ describe('meetingUrl', () => {
     expect(booking).toMatchObject({ meetingUrl });
   });
 
-  it('does not go to a student with no booking', async () => {
+  it('is not returned to a student with no booking', async () => {
     const { yogaClass } = await createBookedClass(ONLINE_CLASS_FIELDS);
 
     const classDetail = await fetchClass(await createTestStudent(), yogaClass);
@@ -73,7 +73,7 @@ describe('meetingUrl', () => {
     expect(JSON.stringify(classDetail)).not.toContain(meetingUrl);
   });
 
-  it('does not go to a student who cancelled', async () => {
+  it('is not returned to a student who cancelled', async () => {
     const { student, yogaClass, booking } = await createBookedClass(ONLINE_CLASS_FIELDS);
 
     const response = await cancelBooking(student, booking).expect(200);

@@ -54,7 +54,7 @@ describe('PATCH /classes/{classId} on a published class', () => {
   it.each([
     [1, { fieldErrors: { capacity: 'below_enrolled_count' } }],
     [2, { capacity: 2 }],
-  ])('with two bookings answers capacity %i with %j', async (capacity, expectedBody) => {
+  ])('with two bookings and capacity %i returns %j', async (capacity, expectedBody) => {
     const { teacher, yogaClass } = await createBookedClass();
     await createTestBooking(await createTestStudent(), yogaClass);
 

@@ -49,7 +49,7 @@ export const ACTIONS = {
   deleteTeacher: ({ teacher }) => teacher.api.delete('/me'),
 };
 
-/** Little can happen after these, so they are drawn less often. */
+/** Most later actions are refused after these, so they have a lower weight. */
 const RARE_ACTION_NAMES = ['blockStudent', 'cancelClass', 'deleteTeacher'];
 
 export const actionArbitrary = fc.noBias(

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { server } from '../support/test-server.js';
 import { buildSeatCounts, countSeats, listOfferHolderIds } from '../waitlist/waitlist-factories.js';
 
-/** The counters equal their rows and fit the capacity, and the first in line hold the free seats. */
+/** The counters equal their rows and fit the capacity, and the first entries hold the free seats. */
 export async function assertSeatInvariants() {
   const { rows: classes } = await server.pool.query(
     `SELECT

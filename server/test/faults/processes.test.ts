@@ -84,7 +84,7 @@ describe('two server processes', () => {
       createSoldOutClass(30, 'card'),
       startServerProcess(),
     ]);
-    // The provider makes the refunds, and the server learns of none of them.
+    // The provider makes the refunds, and the server receives neither a response nor a webhook.
     server.provider.webhooks.isPaused = true;
     server.provider.setFaults(({ method }) => (method === 'POST' ? 'timeout' : undefined));
     await cancelClass(teacher, yogaClass).expect(200);

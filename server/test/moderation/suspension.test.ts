@@ -86,7 +86,7 @@ describe('moderate suspend', () => {
     expect((await anonymousApi.get(`/share/classes/${yogaClass.id}`)).status).toBe(404);
   });
 
-  it("passes a student's waitlist offer to the next in line", async () => {
+  it("passes a student's waitlist offer to the next entry", async () => {
     const { yogaClass, holder, nextStudent } = await createOfferedSeat();
 
     await runOperatorCommand('suspend', holder.id);

@@ -8,7 +8,7 @@ import { createTestStudent } from '../support/user-factories.js';
 import { insertBookedClass } from './notification-factories.js';
 
 describe('createNotifications', () => {
-  it('stores several notifications and their jobs with one query', async () => {
+  it('stores several notifications and their outbox rows with one query', async () => {
     const { teacher, references } = await insertBookedClass();
     const querySpy = vi.spyOn(server.pool, 'query');
 

@@ -163,7 +163,7 @@ describe('cancelling a pending booking', () => {
     expect(stripe.sessions[0].status).toBe('expired');
   });
 
-  it('refunds a payment that the server had not heard of', async () => {
+  it('refunds a payment whose webhook was lost', async () => {
     const { student, booking, url } = await createPendingBooking('card');
     await submitWithoutCallbacks(url);
 

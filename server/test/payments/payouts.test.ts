@@ -54,7 +54,7 @@ describe('POST /me/stripe-onboarding', () => {
     [undefined, 'required'],
     ['ID', 'country_unsupported'],
     ['TH', 'country_unsupported'],
-  ])('answers the country %s with %s', async (country, expectedCode) => {
+  ])('for the country %s returns the field error %s', async (country, expectedCode) => {
     const { fieldErrors } = await postOnboarding(await createTestTeacher(), country);
 
     expect(fieldErrors).toEqual({ country: expectedCode });
@@ -97,7 +97,7 @@ describe('POST /me/stripe-onboarding', () => {
     expect(code).toBe('provider_unavailable');
   });
 
-  it('leads from an expired link back to the app', async () => {
+  it('redirects an expired link to a page that opens the app', async () => {
     const { url } = await startOnboarding();
     advanceTime({ minutes: 10 });
 

@@ -40,7 +40,7 @@ describe('GET /share/classes/{classId}', () => {
     expect(await fetchPage(`classes/${id}`)).toContain(`href="tadasa://classes/${id}"`);
   });
 
-  it('says that a class was cancelled, without the reason', async () => {
+  it('shows that a class was cancelled, without the reason', async () => {
     const teacher = await createTestTeacher();
     const { id } = await createTestClass(teacher);
     await cancelClass(teacher, { id }, 'I have the flu');

@@ -21,7 +21,7 @@ export async function createTestStudent({
 
 export type TestUser = Awaited<ReturnType<typeof createTestStudent>>;
 
-/** The teacher accepts cash unless `teacherProfile` says otherwise. */
+/** The teacher accepts cash unless `teacherProfile` overrides `acceptsCash`. */
 export async function createTestTeacher({
   teacherProfile,
   ...fields

@@ -43,7 +43,7 @@ describe('an offered seat', () => {
     );
   });
 
-  it('returns class_full to the next student in line', async () => {
+  it('returns class_full to the next waiting student', async () => {
     const { yogaClass, nextStudent } = await createOfferedSeat();
 
     expect((await postBooking(nextStudent, yogaClass)).body.code).toBe('class_full');
@@ -59,7 +59,7 @@ describe('an offered seat', () => {
 });
 
 describe('concurrent requests', () => {
-  it('offer 3 cancelled seats to the first 3 in line while 20 other students book', async () => {
+  it('offer 3 cancelled seats to the first 3 entries while 20 other students book', async () => {
     const { yogaClass, bookings, waitingStudents } = await createFullClass({
       capacity: 3,
       waitingCount: 5,

@@ -157,7 +157,7 @@ describe('lowering the capacity', () => {
     return offeredSeat;
   }
 
-  it('withdraws the newest offer, whose student becomes first in line', async () => {
+  it('withdraws the newest offer, whose student gets position 1', async () => {
     const { yogaClass, holder, nextStudent } = await withdrawSecondOffer();
 
     expect(await listOfferHolderIds(yogaClass)).toEqual([holder.id]);

@@ -72,7 +72,7 @@ export async function closeCheckout(
     const options = { stripeAccount: payment.payee };
     return readSessionState(await stripe.checkout.sessions.expire(checkoutId, {}, options));
   } catch (error) {
-    // Only an open session can be expired. The refusal does not say whether it was paid.
+    // Only an open session can be expired. The refusal does not indicate whether it was paid.
     if (isPermanentError(error)) return getCheckoutState(stripe, payment, checkoutId);
     throw error;
   }
