@@ -1,16 +1,11 @@
 import { daysInWeek, minutesInDay } from 'date-fns/constants';
-import { applyEventToBookings } from '../../src/bookings/apply-booking-event.js';
 import type { BookingRow } from '../../src/bookings/booking-repository.js';
+import { cancelLockedClasses } from '../../src/bookings/cancel-class.js';
 import { findOrInsertCategory } from '../../src/classes/category-repository.js';
 import { getEndTime, getOwnClass } from '../../src/classes/class-access.js';
 import { resolveClassFields } from '../../src/classes/class-fields.js';
 import { scheduleClassJobs } from '../../src/classes/class-jobs.js';
-import {
-  insertDraft,
-  saveClassCancellation,
-  saveClassStatus,
-  type ClassRow,
-} from '../../src/classes/class-repository.js';
+import { insertDraft, saveClassStatus, type ClassRow } from '../../src/classes/class-repository.js';
 import { getClassDate } from '../../src/classes/wall-time.js';
 import {
   findAmountError,
@@ -93,12 +88,7 @@ export async function insertDemoClass(
   await saveClassStatus(transaction, yogaClass.id, 'published', now);
   const bookings = await insertDemoBookings(context, yogaClass, date);
   if (date.cancelReason) {
-    await saveClassCancellation(transaction, yogaClass.id, date.cancelReason, now);
-    await applyEventToBookings(transaction, bookings, {
-      type: 'cancelled',
-      cause: 'class_cancelled',
-      reason: date.cancelReason,
-    });
+    await cancelLockedClasses(transaction, [yogaClass], date.cancelReason, now);
   } else if (getEndTime(yogaClass) <= now) {
     await saveClassStatus(transaction, yogaClass.id, 'completed', now);
   } else {

@@ -1,4 +1,3 @@
-import type { Message } from '../chat/chat-schemas.js';
 import { upsertConversation } from '../chat/conversation-repository.js';
 import { findSentMessage } from '../chat/message-repository.js';
 import { appendMessage, MESSAGE_LIMIT } from '../chat/message-service.js';
@@ -19,9 +18,8 @@ export async function sendAnnouncement(
 ): Promise<AnnouncementReceipt> {
   await getOwnClass(pool, senderId, classId);
   const recipientIds = await listRecipientIds(pool, classId);
-  const messagesByRecipientId = new Map<string, Message>();
 
-  await runInTransaction(pool, async (transaction) => {
+  const deliveries = await runInTransaction(pool, async (transaction) => {
     const unsentMessages = [];
     for (const recipientId of recipientIds) {
       // The upsert locks the conversation, so a concurrent retry waits and then finds the message.
@@ -34,13 +32,15 @@ export async function sendAnnouncement(
       if (!(await findSentMessage(transaction, senderId, message))) unsentMessages.push(message);
     }
     if (unsentMessages.length > 0) await consumeRateLimit(transaction, MESSAGE_LIMIT, senderId);
-    for (const message of unsentMessages) {
-      const storedMessage = await appendMessage(transaction, message, new Date());
-      messagesByRecipientId.set(message.recipientId, storedMessage);
+    const storedMessages = [];
+    for (const unsentMessage of unsentMessages) {
+      const message = await appendMessage(transaction, unsentMessage, new Date());
+      storedMessages.push({ message, recipientId: unsentMessage.recipientId });
     }
+    return storedMessages;
   });
 
-  for (const [recipientId, message] of messagesByRecipientId) {
+  for (const { message, recipientId } of deliveries) {
     socketServer.to([getUserRoom(senderId), getUserRoom(recipientId)]).emit('message:new', message);
   }
   return { recipientCount: recipientIds.length };
