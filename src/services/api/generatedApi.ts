@@ -2155,7 +2155,7 @@ export type ReviewSummary = {
   id: string;
   rating: number;
   text: string;
-  /** The teacher's words */
+  /** Written by the teacher */
   reply: string | null;
 };
 export type Booking = {
@@ -2173,7 +2173,7 @@ export type Booking = {
   /** What the teacher owes the student outside the app */
   refundDueMinor: number;
   cancellationCause: CancellationCause | null;
-  /** The teacher's words */
+  /** Written by the teacher */
   cancelReason: string | null;
   /** Set while status is pending_payment */
   paymentDeadline: string | null;
@@ -2207,7 +2207,7 @@ export type Enrollment = {
   /** What the teacher owes the student outside the app */
   refundDueMinor: number;
   cancellationCause: CancellationCause | null;
-  /** The teacher's words */
+  /** Written by the teacher */
   cancelReason: string | null;
   student: UserSummary;
   /** The student has been to no earlier class of this teacher */
@@ -2261,7 +2261,7 @@ export type Review = {
   id: string;
   rating: number;
   text: string;
-  /** The teacher's words */
+  /** Written by the teacher */
   reply: string | null;
   student: UserSummary;
   teacherId: string;
