@@ -20,6 +20,9 @@ const UNTRANSPILED_PACKAGES = [
   'redux-remember',
 ];
 
+/** Of the screens, only Class Detail and the class form behave differently on Android. */
+const PLATFORM_NEUTRAL_TEST_PATTERN = '/test/screens/(?!classDetail|classForm)';
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -33,7 +36,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios'),
+    { ...createProject('android'), testPathIgnorePatterns: [PLATFORM_NEUTRAL_TEST_PATTERN] },
+  ],
   globalSetup: '<rootDir>/test/support/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
   // Each worker has a server, and PostgreSQL allows 100 connections by default.

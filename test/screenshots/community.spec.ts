@@ -24,8 +24,9 @@ test("a teacher's waitlist", async ({ page }) => {
     'Noor Rahman',
     'Jordi Puig',
     'Maria da Conceição Albuquerque de Vasconcelos',
-  ])
+  ]) {
     await createWaitingStudent(yogaClass, { displayName });
+  }
   await addSeat();
   await openApp(page, teacher, `classes/${yogaClass.id}`);
   await clickButton(page, 'Enrollments');

@@ -15,8 +15,9 @@ function waitForStableLayout(page: Page) {
   return page.evaluate(async (requiredFrameCount) => {
     let stableFrameCount = 0;
     const observer = new MutationObserver((mutations) => {
-      if (mutations.some(({ target }) => !target.closest('[role=progressbar], [role=timer]')))
+      if (mutations.some(({ target }) => !target.closest('[role=progressbar], [role=timer]'))) {
         stableFrameCount = 0;
+      }
     });
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     await document.fonts.ready;
