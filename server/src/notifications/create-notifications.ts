@@ -3,7 +3,7 @@ import type { NotificationDetails } from './notification-schemas.js';
 
 type Details<Key extends keyof NotificationDetails> = Required<Pick<NotificationDetails, Key>>;
 
-type BookingEvent =
+type BookingNotification =
   | { type: 'booking_new' | 'payment_received' | 'payment_failed' | 'refund_required' }
   | { type: 'booking_cancelled'; details: Details<'cancellationCause'> }
   | { type: 'class_cancelled'; details?: Details<'classCount'> }
@@ -11,14 +11,14 @@ type BookingEvent =
   | { type: 'reminder'; details: Details<'hoursBeforeStart'> };
 
 /** Its recipient has no booking of the class. */
-type ClassEvent =
+type ClassNotification =
   | { type: 'waitlist_offer'; details: Details<'offerExpiresAt'> }
   | { type: 'waitlist_changed'; details: Details<'waitlistChange'> }
   | { type: 'class_published'; details: Details<'classCount'> };
 
 export type NewNotification =
-  | (ClassEvent & { userId: string; classId: string })
-  | (BookingEvent & { userId: string; classId: string; bookingId: string })
+  | (ClassNotification & { userId: string; classId: string })
+  | (BookingNotification & { userId: string; classId: string; bookingId: string })
   | { type: 'message'; userId: string; conversationId: string; messageId: string };
 
 function getRefId(notification: NewNotification): string {

@@ -39,7 +39,7 @@ export async function startSocketServer(
   const adapterPool = createAdapterPool(databaseUrl, logger, () => {
     setTimeout(destroyWebSockets, ADAPTER_RECOVERY_MS).unref();
   });
-  // With an idle connection at hand, the adapter listens before the first client can connect.
+  // With an idle connection in the pool, the adapter listens before the first client can connect.
   await assertDatabaseReachable(adapterPool);
 
   const socketServer: SocketServer = new Server({
