@@ -14,6 +14,7 @@ CREATE TABLE users (
   is_teacher boolean NOT NULL DEFAULT false,
   social_links jsonb NOT NULL DEFAULT '[]',
   created_at timestamptz NOT NULL,
+  suspended_at timestamptz,
   deleted_at timestamptz,
   CHECK ((email IS NULL) = (deleted_at IS NOT NULL)),
   CHECK ((home_lat IS NULL) = (home_lng IS NULL))
@@ -25,6 +26,8 @@ CREATE TABLE teacher_profiles (
   styles text[] NOT NULL DEFAULT '{}',
   years_experience integer NOT NULL DEFAULT 0 CHECK (years_experience BETWEEN 0 AND 70),
   stripe_account_id text UNIQUE,
+  -- The ISO 3166-1 code that stripe_account_id was created with.
+  stripe_country text,
   stripe_ready boolean NOT NULL DEFAULT false,
   paypal_email text,
   accepts_cash boolean NOT NULL DEFAULT false

@@ -22,6 +22,9 @@ CREATE TABLE classes (
   -- normalizeSearchText(title).
   normalized_title text NOT NULL,
   description text NOT NULL,
+  level text CHECK (level IN ('all_levels', 'beginner', 'intermediate', 'advanced')),
+  language text NOT NULL DEFAULT '',
+  what_to_bring text NOT NULL DEFAULT '',
   category_id uuid NOT NULL REFERENCES categories,
   cover_photo_id uuid REFERENCES photos ON DELETE SET NULL,
   format text NOT NULL CHECK (format IN ('in_person', 'online', 'retreat')),
@@ -51,6 +54,8 @@ CREATE TABLE classes (
 ) WITH (fillfactor = 90);
 CREATE INDEX classes_teacher_index ON classes (teacher_id, status, starts_at, id);
 CREATE INDEX classes_cover_photo_index ON classes (cover_photo_id) WHERE cover_photo_id IS NOT NULL;
+-- The category list uses it to find the categories that have a published class.
+CREATE INDEX classes_category_index ON classes (category_id, starts_at) WHERE status = 'published';
 
 -- A job can run twice; its row here makes the second run send nothing.
 CREATE TABLE sent_reminders (

@@ -11,6 +11,7 @@ CREATE TABLE class_search (
   grid_cell_id integer GENERATED ALWAYS AS (get_grid_cell_id(lat, lng)) STORED,
   currency text NOT NULL,
   format text NOT NULL,
+  level text,
   -- The normalized title and teacher name.
   search_text text NOT NULL
 ) WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
@@ -38,18 +39,19 @@ RETURN (
 );
 
 CREATE INDEX class_search_time_index ON class_search (starts_at, class_id)
-  INCLUDE (teacher_id, category_id, price_minor, lat, lng, currency, format, search_text);
+  INCLUDE (teacher_id, category_id, price_minor, lat, lng, currency, format, level, search_text);
 CREATE INDEX class_search_grid_index ON class_search (grid_cell_id, starts_at, class_id)
-  INCLUDE (teacher_id, category_id, price_minor, lat, lng, currency, format, search_text)
+  INCLUDE (teacher_id, category_id, price_minor, lat, lng, currency, format, level, search_text)
   WHERE grid_cell_id IS NOT NULL;
 CREATE INDEX class_search_point_index ON class_search (lat, lng)
-  INCLUDE (starts_at, class_id, teacher_id, category_id, price_minor, currency, format, search_text)
+  INCLUDE (starts_at, class_id, teacher_id, category_id, price_minor, currency, format, level, search_text)
   WHERE lat IS NOT NULL;
 -- For a viewport whose latitudes hold many classes and whose longitudes hold few.
 CREATE INDEX class_search_lng_index ON class_search (lng, lat) WHERE lat IS NOT NULL;
 CREATE INDEX class_search_teacher_index ON class_search (teacher_id, starts_at, class_id);
 CREATE INDEX class_search_category_index ON class_search (category_id, format, currency, price_minor);
 CREATE INDEX class_search_price_index ON class_search (currency, price_minor);
+CREATE INDEX class_search_level_index ON class_search (level) WHERE level IS NOT NULL;
 -- Every search would scan the pending list of a fast-update index.
 CREATE INDEX class_search_text_index ON class_search USING gin (build_ngram_vector(search_text))
   WITH (fastupdate = off);
@@ -68,19 +70,20 @@ BEGIN
   DELETE FROM class_search WHERE class_id = NEW.id;
   INSERT INTO class_search (
     class_id, teacher_id, category_id, starts_at, price_minor, lat, lng, currency, format,
-    search_text
+    level, search_text
   )
   VALUES (
     NEW.id, NEW.teacher_id, NEW.category_id, NEW.starts_at, NEW.price_minor, NEW.lat, NEW.lng,
-    NEW.currency, NEW.format, NEW.normalized_title || ' ' || teacher_name
+    NEW.currency, NEW.format, NEW.level, NEW.normalized_title || ' ' || teacher_name
   );
   RETURN NULL;
 END $$;
 
 CREATE TRIGGER classes_search_trigger
 AFTER INSERT
-  OR UPDATE OF status, normalized_title, category_id, starts_at, price_minor, lat, lng, currency, format
-ON classes
+  OR UPDATE OF status, normalized_title, category_id, starts_at, price_minor, lat, lng, currency, format,
+    level
+  ON classes
 FOR EACH ROW EXECUTE FUNCTION copy_class_to_search();
 
 CREATE FUNCTION copy_teacher_name_to_search() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -24,7 +24,8 @@ CREATE TABLE notification_settings (
   bookings boolean NOT NULL,
   payments boolean NOT NULL,
   messages boolean NOT NULL,
-  reminders boolean NOT NULL
+  reminders boolean NOT NULL,
+  new_classes boolean NOT NULL
 );
 
 CREATE TABLE device_tokens (

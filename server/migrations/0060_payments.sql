@@ -26,6 +26,3 @@ CREATE TABLE payments (
 CREATE INDEX payments_booking_index ON payments (booking_id);
 
 ALTER TABLE bookings ADD FOREIGN KEY (payment_id) REFERENCES payments;
-
--- The ISO 3166-1 code that stripe_account_id was created with.
-ALTER TABLE teacher_profiles ADD COLUMN stripe_country text;

@@ -5,5 +5,3 @@ CREATE TABLE follows (
   CHECK (follower_id <> teacher_id)
 );
 CREATE INDEX follows_teacher_index ON follows (teacher_id, follower_id);
-
-ALTER TABLE notification_settings ADD COLUMN new_classes boolean NOT NULL DEFAULT true;

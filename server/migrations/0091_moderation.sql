@@ -1,5 +1,3 @@
-ALTER TABLE users ADD COLUMN suspended_at timestamptz;
-
 CREATE TABLE reports (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- NULL after the reporter's account deletion.
