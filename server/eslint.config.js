@@ -8,7 +8,7 @@ export default defineConfig(
   { ignores: ['dist'] },
   js.configs.recommended,
   tseslint.configs.strict,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   {
     files: ['{src,dev,bench}/**/*.ts'],
     extends: [tseslint.configs.strictTypeChecked],

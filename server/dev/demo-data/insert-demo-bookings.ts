@@ -28,8 +28,9 @@ function createBookingState(
 ): BookingState {
   const status = STATUS_BY_OUTCOME[outcome];
   const isUnpaid = outcome === 'confirmed' || outcome === 'no_show';
-  if (isUnpaid && paymentMethods.includes('cash'))
+  if (isUnpaid && paymentMethods.includes('cash')) {
     return { ...createInitialState('cash', priceMinor), status };
+  }
 
   const paymentMethod = paymentMethods[studentIndex % paymentMethods.length] ?? null;
   const isRefunded = outcome === 'refunded';

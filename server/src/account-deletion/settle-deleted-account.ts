@@ -35,8 +35,9 @@ export async function settleDeletedAccount(
 
   const refunds = await listManualRefunds(pool, userId);
   try {
-    if (refunds.length > 0)
+    if (refunds.length > 0) {
       await mailer.sendEmail(buildDeletedUserEmail(contact.email, userId, refunds));
+    }
   } catch (error) {
     logger.error({ err: error, userId, retryCount }, 'manual refund email was not sent');
     if (retryCount < MAX_EMAIL_RETRY_COUNT) return enqueueRetry(context, settlement);

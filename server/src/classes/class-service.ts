@@ -64,8 +64,9 @@ export async function editLockedClass(
     });
     await scheduleClassJobs(transaction, after, now);
   }
-  if (after.capacity < before.capacity)
+  if (after.capacity < before.capacity) {
     await releaseExcessOffers(transaction, after.id, after.capacity);
+  }
   await saveClassFields(transaction, after, now);
   await updateSeatOffers(transaction, [after.id]);
   return { before, after };
@@ -128,8 +129,9 @@ export async function publishClass(
 export function deleteDraft(pool: Pool, userId: string, classId: string): Promise<void> {
   return runInTransaction(pool, async (transaction) => {
     const { status } = await lockOwnClass(transaction, userId, classId);
-    if (status !== 'draft')
+    if (status !== 'draft') {
       throw new ApiError('class_not_draft', `status (${status}) is not draft`);
+    }
     await deleteClass(transaction, classId);
   });
 }

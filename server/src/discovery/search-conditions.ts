@@ -65,8 +65,9 @@ export function listAttributeConditions(search: ClassSearch): Sql[] {
   if (currency) conditions.push(buildPriceCondition(search));
   if (maxPriceMinor !== undefined) conditions.push(sql`price_minor <= ${maxPriceMinor}`);
   if (teacherId) conditions.push(sql`teacher_id = ${teacherId}`);
-  if (search.followedTeacherIds)
+  if (search.followedTeacherIds) {
     conditions.push(sql`teacher_id = ANY(${search.followedTeacherIds})`);
+  }
   if (bounds) conditions.push(buildBoundsCondition(bounds));
   if (terms.length > 0) conditions.push(buildTextCondition(terms));
   return conditions;

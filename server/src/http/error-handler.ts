@@ -12,8 +12,9 @@ export function convertToApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
 
   const status = expressClientErrorSchema.safeParse(error).data?.status;
-  if (status === 413)
+  if (status === 413) {
     return new ApiError('payload_too_large', 'Request body exceeds the size limit');
+  }
   if (status) return new ApiError('malformed_request', 'Request path or body cannot be decoded');
 
   logger.error({ err: error }, 'unexpected error');

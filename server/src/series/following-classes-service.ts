@@ -134,8 +134,9 @@ export async function cancelFollowingClasses(
     );
     await cancelLockedClasses(transaction, classes, reason, new Date());
     const endDate = getClassDate(firstClass).subtract({ days: 1 }).toString();
-    if (endDate < series.endDate)
+    if (endDate < series.endDate) {
       await saveRecurrence(transaction, series.id, { ...series, endDate });
+    }
   });
   return getClassDetail(context, userId, classId);
 }

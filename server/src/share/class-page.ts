@@ -27,8 +27,9 @@ const LABEL_BY_LEVEL = {
 
 function renderStatusNotice(yogaClass: ClassRow): SafeHtml | null {
   const cause = findClosedCause(yogaClass, new Date());
-  if (cause === 'class_cancelled')
+  if (cause === 'class_cancelled') {
     return html`<p class="notice danger">This class was cancelled.</p>`;
+  }
   if (cause === 'class_ended') return html`<p class="notice warning">This class has ended.</p>`;
   if (yogaClass.freeSeatCount > 0) return null;
   return html`<p class="notice warning">This class is full.</p>`;

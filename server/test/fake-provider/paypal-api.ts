@@ -101,8 +101,9 @@ export function createPaypalApi(paypal: FakePaypal, pagesUrl: string) {
   const router = Router();
   router.post('/v1/oauth2/token', (request, response) => {
     const expectedHeader = `Basic ${btoa(`${PAYPAL_CLIENT_ID}:${PAYPAL_CLIENT_SECRET}`)}`;
-    if (request.get('Authorization') !== expectedHeader)
+    if (request.get('Authorization') !== expectedHeader) {
       throw createPaypalError(401, 'INVALID_CLIENT');
+    }
     const token = createRandomId();
     paypal.accessTokens.add(token);
     response.json({

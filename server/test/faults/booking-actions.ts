@@ -21,8 +21,9 @@ async function postToActiveBooking(caller, { student, yogaClass }, action: strin
     "SELECT id FROM bookings WHERE student_id = $1 AND class_id = $2 AND status <> 'cancelled'",
     [student.id, yogaClass.id],
   );
-  if (rows[0])
+  if (rows[0]) {
     await caller.api.post(`/bookings/${rows[0].id}/${action}`).send({ reason: 'Injury' });
+  }
 }
 
 /** The server may refuse any of these; only the resulting state is checked. */
