@@ -19,7 +19,7 @@ function listReconciliations({ before, after }: BookingTransition): Reconciliati
 }
 
 /**
- * The only writer of a stored booking. It saves the new states with their seats, notifications and
+ * Applies the transition table. It saves the new states with their seats, notifications and
  * jobs, in a number of statements that does not depend on the number of bookings.
  * The caller holds the lock of each booking's class. Returns the bookings that `event` applied to.
  */

@@ -1,4 +1,10 @@
-import { queryOptionalRow, queryRows, type Database } from '../database/queries.js';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  type Database,
+  type Transaction,
+} from '../database/queries.js';
 import type { PaymentMethod } from '../money/payment-methods.js';
 import type { BookingSummaryRow } from './booking-summary.js';
 
@@ -54,4 +60,15 @@ export async function findLastPaymentMethod(
     [studentId],
   );
   return row?.paymentMethod ?? null;
+}
+
+/** Attendance opens before the start, so a class can be postponed after it was recorded. */
+export async function clearAttendance(transaction: Transaction, classId: string): Promise<void> {
+  await executeStatement(
+    transaction,
+    `UPDATE bookings
+     SET status = 'confirmed'
+     WHERE class_id = $1 AND status IN ('attended', 'no_show')`,
+    [classId],
+  );
 }

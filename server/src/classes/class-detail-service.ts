@@ -29,7 +29,7 @@ export async function getClassDetail(
     findLastPaymentMethod(pool, userId),
   ]);
   const isOwnClass = yogaClass.teacherId === userId;
-  const canEdit = isOwnClass && findClosedCause(yogaClass, now) === null;
+  const isOwnOpenClass = isOwnClass && findClosedCause(yogaClass, now) === null;
   const availablePaymentMethods = listAvailablePaymentMethods(yogaClass, paymentProviders);
   const availableLastMethod = availablePaymentMethods.find(
     (method) => method === lastPaymentMethod,
@@ -52,8 +52,9 @@ export async function getClassDetail(
     cancellationDeadline: getCancellationDeadline(yogaClass.startsAt),
     isPastCancellationDeadline: isPastCancellationDeadline(yogaClass.startsAt, now),
     isPriceLocked: yogaClass.enrolledCount > 0 || (await hasBookings(pool, classId)),
-    canEdit,
-    canCancel: canEdit && yogaClass.status === 'published',
+    // Every edit of a published class needs a future start.
+    canEdit: isOwnOpenClass && (yogaClass.status === 'draft' || yogaClass.startsAt > now),
+    canCancel: isOwnOpenClass && yogaClass.status === 'published',
     canBook: bookingRefusal === null,
     bookingRefusal,
     myBooking: booking && buildBookingSummary(booking, yogaClass.startsAt, now),

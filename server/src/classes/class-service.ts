@@ -8,7 +8,7 @@ import type { PaymentProviders } from '../payments/payment-provider.js';
 import { getUser, lockUser } from '../users/user-repository.js';
 import type { User } from '../users/user-schemas.js';
 import { assertClassOpen, assertTeacher, getEndTime, lockOwnClass } from './class-access.js';
-import { hasBookings } from './class-booking-repository.js';
+import { clearAttendance, hasBookings } from './class-booking-repository.js';
 import { notifyClassChanges, type ClassEdit } from './class-change-notifications.js';
 import { getClassDetail } from './class-detail-service.js';
 import { resolveClassFields } from './class-fields.js';
@@ -63,6 +63,7 @@ export async function editLockedClass(
       ...findPublishingErrors(after, providers, now),
     });
     await scheduleClassJobs(transaction, after, now);
+    if (isBooked && after.startsAt > before.startsAt) await clearAttendance(transaction, after.id);
   }
   if (after.capacity < before.capacity) {
     await releaseExcessOffers(transaction, after.id, after.capacity);

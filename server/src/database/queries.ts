@@ -78,7 +78,10 @@ async function attemptTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // ROLLBACK fails only on a lost connection, which also ends the transaction.
+    await client.query('ROLLBACK').catch(() => {
+      throw error;
+    });
     throw error;
   } finally {
     client.release();

@@ -148,6 +148,22 @@ describe("the teacher's actions on a booking", () => {
     expect(response.body.code).toBe('attendance_not_open');
   });
 
+  it('clears attendance when the class is postponed', async () => {
+    const { teacher, student, yogaClass, booking } = await createBookedClass();
+    vi.setSystemTime(ATTENDANCE_OPENING_TIME);
+    await recordAttendance(teacher, booking, 'no_show').expect(200);
+
+    await teacher.api
+      .patch(`/classes/${yogaClass.id}`)
+      .send({ startsAt: '2027-06-19T07:00:00Z' })
+      .expect(200);
+
+    expect(await fetchBooking(student, booking)).toMatchObject({
+      status: 'confirmed',
+      canCancel: true,
+    });
+  });
+
   it.each(['attended', 'confirmed'])('changes no_show to %s', async (status) => {
     const { teacher, booking } = await createBookedClass();
     vi.setSystemTime(ATTENDANCE_OPENING_TIME);

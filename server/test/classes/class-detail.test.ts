@@ -81,4 +81,12 @@ describe('meetingUrl', () => {
     expect(response.text).not.toContain(meetingUrl);
     expect((await fetchClass(student, yogaClass)).meetingUrl).toBeNull();
   });
+
+  it('lets the teacher cancel a running class but not edit it', async () => {
+    const teacher = await createTestTeacher();
+    const yogaClass = await createTestClass(teacher);
+    vi.setSystemTime(yogaClass.startsAt);
+
+    expect(await fetchClass(teacher, yogaClass)).toMatchObject({ canEdit: false, canCancel: true });
+  });
 });
