@@ -19,6 +19,8 @@ CREATE TABLE payments (
   -- A Stripe PaymentIntent or a PayPal capture.
   capture_id text UNIQUE,
   refunded_amount_minor bigint NOT NULL DEFAULT 0,
+  -- The provider's ids of the checkout webhooks that have been applied.
+  applied_event_ids text[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
   CHECK (refunded_amount_minor BETWEEN 0 AND amount_minor),
   CHECK ((capture_id IS NULL) = (status IN ('open', 'closed')))

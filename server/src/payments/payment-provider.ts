@@ -59,6 +59,9 @@ export type ProviderEvent =
   | { type: 'refund_changed'; reference: PaymentReference; fetchState: () => Promise<RefundState> }
   | { type: 'account_updated' | 'account_deauthorized'; accountId: string };
 
+/** Every delivery of one event has the same `id`. */
+export type WebhookEvent = ProviderEvent & { id: string };
+
 /** A method throws when the outcome is unknown. Each one is safe to repeat. */
 export interface PaymentProvider {
   createCheckout: (payment: ProviderPayment, returnUrl: string) => Promise<CreatedCheckout>;
@@ -70,7 +73,7 @@ export interface PaymentProvider {
   /** Refunds whatever remains of the capture. */
   refundCapture: (payment: ProviderPayment, captureId: string) => Promise<RefundState>;
   /** Throws `webhook_signature_invalid`. Returns null for an event that needs no action. */
-  parseWebhook: (rawBody: Buffer, headers: IncomingHttpHeaders) => Promise<ProviderEvent | null>;
+  parseWebhook: (rawBody: Buffer, headers: IncomingHttpHeaders) => Promise<WebhookEvent | null>;
 }
 
 export interface AccountOwner {

@@ -19,6 +19,7 @@ export interface Payment extends ProviderPayment {
   checkoutUrl: string | null;
   captureId: string | null;
   refundedAmountMinor: number;
+  appliedEventIds: string[];
 }
 
 export const PAYMENT_COLUMNS = `
@@ -34,6 +35,7 @@ export const PAYMENT_COLUMNS = `
   checkout_url AS "checkoutUrl",
   capture_id AS "captureId",
   refunded_amount_minor AS "refundedAmountMinor",
+  applied_event_ids AS "appliedEventIds",
   created_at AS "createdAt"`;
 
 export function getPayment(database: Database, paymentId: string): Promise<Payment> {
@@ -98,6 +100,18 @@ export async function savePayment(transaction: Transaction, payment: Payment): P
       payment.captureId,
       payment.refundedAmountMinor,
     ],
+  );
+}
+
+export async function addAppliedEventId(
+  database: Database,
+  paymentId: string,
+  eventId: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE payments SET applied_event_ids = array_append(applied_event_ids, $2) WHERE id = $1',
+    [paymentId, eventId],
   );
 }
 

@@ -1,8 +1,8 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { AppContext } from '../context.js';
 import { ApiError } from '../http/api-error.js';
-import type { ProviderEvent, ProviderMethod } from './payment-provider.js';
-import { findPayment, getPayment } from './payment-repository.js';
+import type { ProviderMethod, WebhookEvent } from './payment-provider.js';
+import { addAppliedEventId, findPayment, getPayment } from './payment-repository.js';
 import { applyCheckoutState, syncCheckout } from './payment-service.js';
 import { clearStripeAccount } from './payout-repository.js';
 import { syncStripeAccount } from './payout-service.js';
@@ -11,12 +11,18 @@ import { applyRefundState } from './refund-service.js';
 async function applyPaymentEvent(
   context: AppContext,
   method: ProviderMethod,
-  event: Extract<ProviderEvent, { type: 'checkout_changed' | 'refund_changed' }>,
+  event: Extract<WebhookEvent, { type: 'checkout_changed' | 'refund_changed' }>,
 ): Promise<void> {
   const payment = await findPayment(context.pool, event.reference);
   // A teacher's account also reports payments that were not made through this server.
   if (payment?.method !== method) return;
-  if (event.type === 'checkout_changed') return applyCheckoutState(context, payment, event.state);
+
+  if (event.type === 'checkout_changed') {
+    // A declined attempt's repeated event must not fail the attempt that follows it.
+    if (payment.appliedEventIds.includes(event.id)) return;
+    await applyCheckoutState(context, payment, event.state);
+    return addAppliedEventId(context.pool, payment.id, event.id);
+  }
 
   // The event of a refund can arrive before that of its capture.
   await syncCheckout(context, payment);

@@ -5,6 +5,7 @@ import {
   createPaidBooking,
   createPendingBooking,
   DECLINED_CARD,
+  postCheckout,
   submitProviderPage,
   submitWithoutCallbacks,
 } from '../support/payment-factories.js';
@@ -117,6 +118,34 @@ describe('a signed webhook', () => {
     await paypal.emitEvent('CHECKOUT.PAYMENT-APPROVAL.REVERSED', { order_id: paypal.orders[0].id });
 
     expect((await fetchBooking(student, booking)).cancellationCause).toBe('payment_failed');
+  });
+});
+
+describe.each([
+  ['card', 'payment_intent.payment_failed', DECLINED_CARD],
+  ['paypal', 'CHECKOUT.ORDER.APPROVED', { outcome: 'INSTRUMENT_DECLINED' }],
+])('a %s checkout resumed after a decline', (paymentMethod, eventType, declineFields) => {
+  async function createResumedCheckout() {
+    const fixture = await createPendingBooking(paymentMethod);
+    await submitProviderPage(fixture.url, declineFields);
+    await postCheckout(fixture.student, fixture.booking);
+    return fixture;
+  }
+
+  it("stays unpaid when the first attempt's webhook is repeated", async () => {
+    const { student, booking } = await createResumedCheckout();
+
+    await webhooks.deliver(webhooks.getLatest(eventType));
+
+    expect((await fetchBooking(student, booking)).paymentStatus).toBe('unpaid');
+  });
+
+  it('fails when the second attempt is declined', async () => {
+    const { student, booking, url } = await createResumedCheckout();
+
+    await submitProviderPage(url, declineFields);
+
+    expect((await fetchBooking(student, booking)).paymentStatus).toBe('failed');
   });
 });
 

@@ -45,6 +45,10 @@ export const refundSchema = z.object({
   links: linksSchema,
 });
 
-export const eventSchema = z.object({ event_type: z.string(), resource: z.unknown() });
+export const eventSchema = z.object({
+  id: z.string(),
+  event_type: z.string(),
+  resource: z.unknown(),
+});
 
 export const verificationSchema = z.object({ verification_status: z.string() });

@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error.js';
 import { idSchema } from '../../http/field-schemas.js';
-import type { ProviderEvent } from '../payment-provider.js';
+import type { ProviderEvent, WebhookEvent } from '../payment-provider.js';
 import { getSuccessBody, type SendPaypalRequest } from './paypal-client.js';
 import { readCaptureState } from './paypal-orders.js';
 import {
@@ -108,11 +108,13 @@ export async function parseWebhook(
   webhookId: string,
   rawBody: Buffer,
   headers: IncomingHttpHeaders,
-): Promise<ProviderEvent | null> {
+): Promise<WebhookEvent | null> {
   const eventJson = rawBody.toString();
-  const event = parseJson(eventJson);
+  const payload = parseJson(eventJson);
   if (!(await isSignatureValid(sendRequest, webhookId, eventJson, headers))) {
     throw new ApiError('webhook_signature_invalid', 'PayPal did not verify the transmission');
   }
-  return convertEvent(eventSchema.parse(event));
+  const event = eventSchema.parse(payload);
+  const providerEvent = convertEvent(event);
+  return providerEvent && { ...providerEvent, id: event.id };
 }

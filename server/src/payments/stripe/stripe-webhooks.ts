@@ -4,7 +4,7 @@ import { ApiError } from '../../http/api-error.js';
 import { idSchema } from '../../http/field-schemas.js';
 import { convertFromStripeAmount } from '../../money/stripe-amounts.js';
 import type { StripeConfig } from '../payment-config.js';
-import type { ProviderEvent } from '../payment-provider.js';
+import type { ProviderEvent, WebhookEvent } from '../payment-provider.js';
 import { readSessionState } from './stripe-checkouts.js';
 import { fetchRefundState } from './stripe-refunds.js';
 
@@ -80,7 +80,7 @@ export async function parseWebhook(
   config: StripeConfig,
   rawBody: Buffer,
   headers: IncomingHttpHeaders,
-): Promise<ProviderEvent | null> {
+): Promise<WebhookEvent | null> {
   const event = await stripe.webhooks
     .constructEventAsync(rawBody, headers['stripe-signature'] ?? '', config.STRIPE_WEBHOOK_SECRET)
     .catch((error: unknown) => {
@@ -90,5 +90,6 @@ export async function parseWebhook(
   // A live endpoint also receives the test events of connected accounts.
   const isLiveKey = /^[sr]k_live_/.test(config.STRIPE_SECRET_KEY);
   if (event.livemode !== isLiveKey || !event.account) return null;
-  return convertEvent(stripe, event.account, event);
+  const providerEvent = convertEvent(stripe, event.account, event);
+  return providerEvent && { ...providerEvent, id: event.id };
 }
