@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSheetErrorToast } from '../../hooks/useSheetErrorToast';
 import { getErrorMessage, type RequestError } from '../../services/api/errorMessages';
 import { AppText } from './AppText';
 import { BottomSheet, type SheetProps, type SheetResult } from './BottomSheet';
@@ -34,6 +35,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<RequestError>();
+  const showToastIfDismissed = useSheetErrorToast(isVisible);
 
   function closeSheet(): void {
     setError(undefined);
@@ -45,8 +47,12 @@ export function ConfirmSheet({
     setIsSubmitting(true);
     const actionError = await onConfirm();
     setIsSubmitting(false);
-    if (actionError) setError(actionError);
-    else onClose();
+    if (actionError) {
+      setError(actionError);
+      showToastIfDismissed(actionError);
+    } else {
+      onClose();
+    }
   }
 
   return (

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as yup from 'yup';
+import { useSheetErrorToast } from '../../hooks/useSheetErrorToast';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { BottomSheet, type SheetProps, type SheetResult } from '../common/BottomSheet';
 import { LabelButton } from '../common/LabelButton';
@@ -42,6 +43,7 @@ export function SingleFieldSheet({
     values: { text: savedText },
   });
   const { isSubmitting, isSubmitSuccessful } = formState;
+  const showToastIfDismissed = useSheetErrorToast(isVisible);
 
   useEffect(() => {
     if (isSubmitSuccessful) reset();
@@ -53,8 +55,12 @@ export function SingleFieldSheet({
 
   const submitForm = handleSubmit(async ({ text }) => {
     const error = await onSubmit(text);
-    if (error) setError('text', { message: getErrorMessage(error) });
-    else onClose();
+    if (error) {
+      setError('text', { message: getErrorMessage(error) });
+      showToastIfDismissed(error);
+    } else {
+      onClose();
+    }
   });
 
   return (
