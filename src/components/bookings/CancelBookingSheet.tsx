@@ -34,7 +34,6 @@ export function CancelBookingSheet({
       message={describeCancellation(booking)}
       confirmLabel="Yes, cancel it"
       dismissLabel="Keep my spot"
-
       onConfirm={confirmCancellation}
     />
   );

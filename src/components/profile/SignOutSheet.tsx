@@ -26,7 +26,6 @@ export function SignOutSheet(sheetProps: SheetProps): ReactElement {
       message="Your bookings and chats stay in your account. You’ll need a new code to sign in again."
       confirmLabel="Yes, sign out"
       dismissLabel="Stay signed in"
-
       onConfirm={signOut}
     >
       {unsentCount > 0 && (

@@ -27,7 +27,6 @@ export function BlockSheet({
       message="You won’t be able to message each other or book each other’s classes. We won’t notify them."
       confirmLabel="Yes, block"
       dismissLabel="Not now"
-
       onConfirm={confirmBlock}
     >
       <Notice
